@@ -1,0 +1,1 @@
+"""Beltround API server and alert worker."""

@@ -1,0 +1,24 @@
+"""Password hashing."""
+
+from threading import BoundedSemaphore
+
+from passlib.context import CryptContext
+
+MAX_PASSWORD_LENGTH = 256
+
+_context = CryptContext(schemes=["argon2"])
+# Each Argon2 hash allocates 64 MiB, so a burst of sign-ins has to queue.
+_hash_slots = BoundedSemaphore(2)
+
+
+def hash_password(password: str) -> str:
+    with _hash_slots:
+        return _context.hash(password)
+
+
+def verify_password(password: str, password_hash: str | None) -> bool:
+    """Take as long for a null `password_hash` as for a wrong password."""
+    if len(password) > MAX_PASSWORD_LENGTH:
+        return False
+    with _hash_slots:
+        return _context.verify(password, password_hash)

@@ -1,0 +1,1 @@
+"""SMS and email alerts for critical events."""

@@ -1,0 +1,136 @@
+"""Sends due deliveries and records the results."""
+
+import asyncio
+import logging
+from collections.abc import Sequence
+from datetime import UTC, datetime, timedelta
+
+from sqlalchemy import exists, func, select
+from sqlalchemy.orm import Session
+
+from beltround.alerts.content import AlertContent, build_alert_content
+from beltround.alerts.messenger import ChannelNotConfiguredError, Messenger
+from beltround.alerts.models import AlertDeliveryModel, Channel, DeliveryStatus
+from beltround.core.database import Database
+from beltround.core.settings import Settings
+from beltround.events.models import EventModel
+from beltround.events.queries import load_event
+from beltround.events.transitions import publish_event_change
+from beltround.sites.models import SiteModel
+
+logger = logging.getLogger(__name__)
+
+BATCH_SIZE = 20
+# Longer than the longest send, so a claim lapses only when its worker has died.
+CLAIM_DURATION = timedelta(seconds=30)
+INITIAL_RETRY_DELAY_SECONDS = 5
+MAX_RETRY_DELAY_SECONDS = 600
+# About 24 hours of retries.
+MAX_ATTEMPT_COUNT = 150
+
+
+def get_retry_delay(attempt_count: int) -> timedelta:
+    seconds = INITIAL_RETRY_DELAY_SECONDS * 2 ** (attempt_count - 1)
+    return timedelta(seconds=min(seconds, MAX_RETRY_DELAY_SECONDS))
+
+
+def claim_due_deliveries(session: Session) -> Sequence[AlertDeliveryModel]:
+    """Postpone a batch by `CLAIM_DURATION`, so that no other worker takes it after the commit."""
+    deliveries = session.scalars(
+        select(AlertDeliveryModel)
+        .where(
+            AlertDeliveryModel.status == DeliveryStatus.PENDING,
+            AlertDeliveryModel.next_attempt_at <= func.now(),
+        )
+        .order_by(AlertDeliveryModel.attempt_count, AlertDeliveryModel.id)
+        .limit(BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    ).all()
+    claim_expires_at = datetime.now(UTC) + CLAIM_DURATION
+    for delivery in deliveries:
+        delivery.attempt_count += 1
+        delivery.next_attempt_at = claim_expires_at
+    return deliveries
+
+
+def send_deliveries(
+    settings: Settings,
+    database: Database,
+    messenger: Messenger,
+    deliveries: Sequence[AlertDeliveryModel],
+) -> None:
+    """Send claimed deliveries concurrently, so that a slow address delays no other."""
+    with database.sessions.begin() as session:
+        contents = {
+            event_id: _load_content(session, settings, event_id)
+            for event_id in {delivery.event_id for delivery in deliveries}
+        }
+
+    async def deliver(delivery: AlertDeliveryModel) -> None:
+        error = await _attempt_delivery(settings, messenger, delivery, contents[delivery.event_id])
+        try:
+            await asyncio.to_thread(_record_attempt, database, delivery, error)
+        except Exception:
+            # Raising would cancel the batch's other sends.
+            logger.exception("Could not record the result of delivery %s", delivery.id)
+
+    async def deliver_all() -> None:
+        await asyncio.gather(*map(deliver, deliveries))
+
+    asyncio.run(deliver_all())
+
+
+def _load_content(session: Session, settings: Settings, event_id: int) -> AlertContent:
+    event = load_event(session, event_id)
+    site = session.get_one(SiteModel, event.site_id)
+    return build_alert_content(event, site, settings.public_url)
+
+
+async def _attempt_delivery(
+    settings: Settings, messenger: Messenger, delivery: AlertDeliveryModel, content: AlertContent
+) -> Exception | None:
+    try:
+        async with asyncio.timeout(settings.alert_timeout_seconds):
+            if delivery.channel is Channel.SMS:
+                await messenger.send_sms(delivery.address, content.sms_body)
+            else:
+                await messenger.send_email(delivery.address, content.email)
+    except Exception as error:
+        logger.warning("Delivery %s by %s failed: %r", delivery.id, delivery.channel, error)
+        return error
+    return None
+
+
+def _record_attempt(
+    database: Database, claimed_delivery: AlertDeliveryModel, error: Exception | None
+) -> None:
+    with database.sessions.begin() as session:
+        # The lock orders an event's results, so that the last success sees all the others.
+        event = session.get_one(EventModel, claimed_delivery.event_id, with_for_update=True)
+        delivery = session.get_one(AlertDeliveryModel, claimed_delivery.id)
+        if delivery.status is not DeliveryStatus.PENDING:
+            return
+        _apply_result(delivery, error)
+        if delivery.status is DeliveryStatus.PENDING:
+            return
+        has_unsent_delivery = exists().where(
+            AlertDeliveryModel.event_id == event.id,
+            AlertDeliveryModel.status != DeliveryStatus.SENT,
+        )
+        if not session.scalar(select(has_unsent_delivery)):
+            event.notified_at = delivery.sent_at
+        publish_event_change(session, event)
+
+
+def _apply_result(delivery: AlertDeliveryModel, error: Exception | None) -> None:
+    now = datetime.now(UTC)
+    delivery.last_error = repr(error) if error else None
+    if error is None:
+        delivery.status = DeliveryStatus.SENT
+        delivery.sent_at = now
+    elif isinstance(error, ChannelNotConfiguredError):
+        delivery.status = DeliveryStatus.NOT_CONFIGURED
+    elif delivery.attempt_count >= MAX_ATTEMPT_COUNT:
+        delivery.status = DeliveryStatus.FAILED
+    else:
+        delivery.next_attempt_at = now + get_retry_delay(delivery.attempt_count)

@@ -1,0 +1,55 @@
+"""Builds the ASGI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from beltround.accounts.oauth.clients import OAuthConfig, build_oauth_config
+from beltround.accounts.oauth.router import router as oauth_router
+from beltround.alerts.queue import AlertQueue
+from beltround.api import api_router
+from beltround.core.body_limit import BodyLimitMiddleware
+from beltround.core.broker import create_celery
+from beltround.core.database import Database
+from beltround.core.problems import register_problem_handlers
+from beltround.core.settings import Settings, load_settings
+from beltround.live.hub import ChangeHub
+from beltround.live.router import router as live_router
+from beltround.photos.router import UPLOAD_BODY_LIMIT
+from beltround.web.assets import mount_assets
+
+
+def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> FastAPI:
+    database = Database(settings)
+    change_hub = ChangeHub(database.engine.url)
+    alert_queue = AlertQueue(create_celery(settings), database)
+
+    @asynccontextmanager
+    async def run_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        async with change_hub.listen():
+            yield
+        alert_queue.close()
+        database.engine.dispose()
+
+    app = FastAPI(lifespan=run_lifespan, openapi_url=None)
+    app.state.settings = settings
+    app.state.database = database
+    app.state.change_hub = change_hub
+    app.state.oauth_config = oauth_config or build_oauth_config(settings)
+
+    register_problem_handlers(app)
+    app.add_middleware(BodyLimitMiddleware, limits_by_path_pattern={"/photos": UPLOAD_BODY_LIMIT})
+    # Level 9, the default, takes three times as long for a slightly smaller bundle.
+    app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=6)
+
+    app.include_router(api_router)
+    app.include_router(oauth_router)
+    app.include_router(live_router)
+    mount_assets(app)
+    return app
+
+
+def create_production_app() -> FastAPI:
+    return create_app(load_settings(Settings))

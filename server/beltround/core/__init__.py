@@ -1,0 +1,1 @@
+"""Settings, database access, errors and the types that every domain shares."""

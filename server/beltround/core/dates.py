@@ -1,0 +1,19 @@
+"""Dates and times as users read them, in a site's timezone."""
+
+from datetime import datetime
+from zoneinfo import ZoneInfo
+
+
+def format_day(timestamp: datetime, timezone: str) -> str:
+    """Return, for example, "8 Jan"."""
+    local_time = timestamp.astimezone(ZoneInfo(timezone))
+    return f"{local_time.day} {local_time:%b}"
+
+
+def format_day_and_time(timestamp: datetime, timezone: str) -> str:
+    """Return, for example, "8 Jan 2027, 14:05"."""
+    return f"{format_day(timestamp, timezone)} {timestamp.astimezone(ZoneInfo(timezone)):%Y, %H:%M}"
+
+
+def get_start_of_today(timezone: str) -> datetime:
+    return datetime.now(ZoneInfo(timezone)).replace(hour=0, minute=0, second=0, microsecond=0)

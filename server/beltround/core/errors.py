@@ -1,0 +1,77 @@
+"""The catalogue of API errors. Clients branch on the code and show the detail."""
+
+from collections.abc import Sequence
+from enum import StrEnum, auto
+from uuid import UUID
+
+from starlette.exceptions import HTTPException
+
+
+class ErrorCode(StrEnum):
+    BAD_REQUEST = auto()
+    UNAUTHENTICATED = auto()
+    FORBIDDEN = auto()
+    NOT_FOUND = auto()
+    METHOD_NOT_ALLOWED = auto()
+    ID_CONFLICT = auto()
+    EVENT_CLOSED = auto()
+    PHOTO_IN_USE = auto()
+    BODY_TOO_LARGE = auto()
+    PHOTO_TOO_LARGE = auto()
+    INVALID_INPUT = auto()
+    INVALID_CURSOR = auto()
+    INVALID_ANSWER = auto()
+    ANSWER_REQUIRED = auto()
+    CONVEYOR_MISMATCH = auto()
+    TEMPLATE_RETIRED = auto()
+    INVALID_PHOTO = auto()
+    PHOTO_MISSING = auto()
+    INTERNAL_ERROR = auto()
+    UNAVAILABLE = auto()
+
+
+# Code: (HTTP status, default detail).
+ERROR_CATALOGUE: dict[ErrorCode, tuple[int, str]] = {
+    ErrorCode.BAD_REQUEST: (400, "The server could not read this request."),
+    ErrorCode.UNAUTHENTICATED: (401, "Your session has ended. Sign in again."),
+    ErrorCode.FORBIDDEN: (403, "Your role does not allow this."),
+    ErrorCode.NOT_FOUND: (404, "This does not exist, or you do not have access to it."),
+    ErrorCode.METHOD_NOT_ALLOWED: (405, "This action is not available here."),
+    ErrorCode.ID_CONFLICT: (409, "Another user has already sent this."),
+    ErrorCode.EVENT_CLOSED: (409, "This event has already been closed."),
+    ErrorCode.PHOTO_IN_USE: (409, "One of the photos belongs to a record of another site."),
+    ErrorCode.BODY_TOO_LARGE: (413, "This is too large to send. The limit is 1 MB."),
+    ErrorCode.PHOTO_TOO_LARGE: (413, "This photo is too large. The limit is 10 MB."),
+    ErrorCode.INVALID_INPUT: (422, "Some of the details are not valid."),
+    ErrorCode.INVALID_CURSOR: (422, "This page of the list is not available. Reload the list."),
+    ErrorCode.INVALID_ANSWER: (422, "An answer does not match this template."),
+    ErrorCode.ANSWER_REQUIRED: (422, "A required question has no answer."),
+    ErrorCode.CONVEYOR_MISMATCH: (422, "This template belongs to another conveyor."),
+    ErrorCode.TEMPLATE_RETIRED: (422, "This template was retired."),
+    ErrorCode.INVALID_PHOTO: (422, "This file is damaged, or is not a JPEG or PNG photo."),
+    ErrorCode.PHOTO_MISSING: (422, "Some photos have not reached the server yet."),
+    ErrorCode.INTERNAL_ERROR: (500, "Something went wrong on the server. Try again shortly."),
+    ErrorCode.UNAVAILABLE: (503, "The server is not available right now. Try again shortly."),
+}
+
+
+class ApiError(HTTPException):
+    """Becomes a problem document, and rolls back the transaction that it leaves."""
+
+    def __init__(
+        self, code: ErrorCode, detail: str | None = None, *, photo_ids: Sequence[UUID] | None = None
+    ) -> None:
+        status, default_detail = ERROR_CATALOGUE[code]
+        headers = {"WWW-Authenticate": "Bearer"} if code is ErrorCode.UNAUTHENTICATED else None
+        super().__init__(status, detail or default_detail, headers)
+        self.code = code
+        self.photo_ids = photo_ids
+
+
+def build_not_found_error(subject: str) -> ApiError:
+    """Build the 404 that a missing row and a row of another site share."""
+    return ApiError(
+        ErrorCode.NOT_FOUND,
+        f"This {subject} does not exist, or you no longer have access to it. "
+        "Ask your site administrator.",
+    )

@@ -1,0 +1,1 @@
+"""Events raised by findings, and their status transitions."""

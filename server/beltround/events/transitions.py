@@ -1,0 +1,44 @@
+"""Status transitions. Callers lock the event's row first, so that the first actor wins."""
+
+from datetime import UTC, datetime
+
+from sqlalchemy.orm import Session
+
+from beltround.accounts.models import UserModel
+from beltround.core.errors import ApiError, ErrorCode
+from beltround.events.models import EventModel, EventStatus
+from beltround.live.changes import Change, Entity, publish_change
+
+
+def mark_acknowledged(session: Session, event: EventModel, user_id: int) -> None:
+    if event.status is EventStatus.CLOSED:
+        closer = session.get_one(UserModel, event.closed_by_id)
+        raise ApiError(ErrorCode.EVENT_CLOSED, f"{closer.name} has already closed this event.")
+    if event.status is EventStatus.ACKNOWLEDGED:
+        return
+    event.status = EventStatus.ACKNOWLEDGED
+    event.acknowledged_at = datetime.now(UTC)
+    event.acknowledged_by_id = user_id
+    publish_event_change(session, event)
+
+
+def mark_closed(session: Session, event: EventModel, user_id: int, note: str) -> None:
+    if event.status is EventStatus.CLOSED:
+        return
+    event.status = EventStatus.CLOSED
+    event.closed_at = datetime.now(UTC)
+    event.closed_by_id = user_id
+    event.closed_note = note
+    publish_event_change(session, event)
+
+
+def publish_event_change(session: Session, event: EventModel) -> None:
+    publish_change(
+        session,
+        Change(
+            entity=Entity.EVENT,
+            site_id=event.site_id,
+            ids=[str(event.id)],
+            author_id=event.logged_by_id,
+        ),
+    )

@@ -1,0 +1,86 @@
+from datetime import datetime
+from typing import Annotated, Literal
+from uuid import UUID
+
+from pydantic import Field
+
+from beltround.core.pagination import Page
+from beltround.core.schemas import MAX_INTEGER, Comment, Id, Latitude, Longitude, Schema, Timestamp
+from beltround.events.models import EventPriority, EventStatus
+from beltround.inspection_templates.schemas import MAX_QUESTION_COUNT, Question
+from beltround.photos.schemas import PhotoIds
+
+
+class AnswerCreate(Schema):
+    question_id: str
+    choice_id: str | None = None
+    """Null only for an optional question that has just a comment or photos."""
+    comment: Comment | None = None
+    photo_ids: PhotoIds = Field(default_factory=list)
+
+
+class InspectionCreate(Schema):
+    id: UUID
+    template_id: Id
+    template_version: Annotated[int, Field(ge=1, le=MAX_INTEGER)]
+    conveyor_id: Id
+    started_at: Timestamp
+    submitted_at: Timestamp
+    lat: Latitude | None = None
+    lng: Longitude | None = None
+    answers: Annotated[list[AnswerCreate], Field(max_length=MAX_QUESTION_COUNT)]
+
+
+class Answer(Schema):
+    question_id: str
+    choice_id: str | None
+    comment: str | None
+    photo_ids: list[UUID]
+
+
+class InspectionHeader(Schema):
+    id: UUID
+    site_id: Id
+    template_id: Id
+    template_version: int
+    conveyor_id: Id
+    technician_id: Id
+    submitted_at: datetime
+    received_at: datetime
+
+
+class InspectionContent(Schema):
+    started_at: datetime
+    lat: float | None
+    lng: float | None
+    answers: list[Answer]
+
+
+class Inspection(InspectionContent, InspectionHeader):
+    status: Literal["synced"] = "synced"
+
+
+class InspectionSummary(InspectionHeader):
+    template_name: str
+    conveyor_code: str
+    conveyor_name: str
+    technician_name: str
+    corrective_count: int
+    critical_count: int
+
+
+class InspectionSummaryPage(Page[InspectionSummary]):
+    pass
+
+
+class InspectionEvent(Schema):
+    id: Id
+    question_id: str
+    priority: EventPriority
+    status: EventStatus
+
+
+class InspectionDetail(InspectionContent, InspectionSummary):
+    questions: tuple[Question, ...]
+    """The wording of the version that was answered."""
+    events: list[InspectionEvent]

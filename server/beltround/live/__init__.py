@@ -1,0 +1,1 @@
+"""Change notifications, from PostgreSQL NOTIFY to WebSocket clients."""

@@ -1,0 +1,45 @@
+"""Announces changes to every API process, through PostgreSQL NOTIFY."""
+
+from enum import StrEnum, auto
+
+from sqlalchemy import ARRAY, Text, bindparam, event, func, select
+from sqlalchemy.orm import Session
+
+from beltround.core.schemas import Id, Schema
+
+CHANGE_CHANNEL = "beltround_changes"
+# Keeps a notification of UUIDs under PostgreSQL's limit of 8,000 bytes.
+MAX_IDS_PER_NOTIFICATION = 100
+
+_PAYLOADS_KEY = "change_payloads"
+_NOTIFY = select(
+    func.pg_notify(CHANGE_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
+)
+
+
+class Entity(StrEnum):
+    EVENT = auto()
+    INSPECTION = auto()
+    BUNDLE = auto()
+
+
+class Change(Schema):
+    entity: Entity
+    site_id: Id
+    ids: list[str]
+    author_id: Id | None = None
+    """The one technician who may hear of it. Null means every member of the site."""
+
+
+def publish_change(session: Session, change: Change) -> None:
+    """Announce `change` if, and when, the session's transaction commits."""
+    payloads = session.info.setdefault(_PAYLOADS_KEY, [])
+    for start_index in range(0, len(change.ids), MAX_IDS_PER_NOTIFICATION):
+        ids = change.ids[start_index : start_index + MAX_IDS_PER_NOTIFICATION]
+        payloads.append(change.model_copy(update={"ids": ids}).model_dump_json())
+
+
+@event.listens_for(Session, "before_commit")
+def _send_notifications(session: Session) -> None:
+    if payloads := session.info.pop(_PAYLOADS_KEY, None):
+        session.connection().execute(_NOTIFY, {"payloads": payloads})

@@ -1,0 +1,1 @@
+"""Photo upload, attachment and download."""

@@ -1,0 +1,30 @@
+from datetime import datetime
+
+from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy.orm import Mapped, mapped_column
+
+from beltround.core.database import Base, CreatedAt, PrimaryKey
+
+
+class SiteModel(Base):
+    __tablename__ = "sites"
+
+    id: Mapped[PrimaryKey]
+    name: Mapped[str]
+    timezone: Mapped[str]
+    # Counts changes to the site's bundle; see `advance_revision`.
+    revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
+    created_at: Mapped[CreatedAt]
+
+
+class ConveyorModel(Base):
+    __tablename__ = "conveyors"
+    __table_args__ = (UniqueConstraint("site_id", "code"),)
+
+    id: Mapped[PrimaryKey]
+    site_id: Mapped[int] = mapped_column(ForeignKey("sites.id"))
+    code: Mapped[str]
+    name: Mapped[str]
+    archived_at: Mapped[datetime | None]
+    # The site revision of the last change to this row.
+    revision: Mapped[int] = mapped_column(BigInteger)

@@ -1,0 +1,1 @@
+"""The site bundle that phones cache for offline work."""

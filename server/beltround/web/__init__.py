@@ -1,0 +1,1 @@
+"""Templates and assets of the server's own pages and emails."""

@@ -1,0 +1,1 @@
+"""The development entry point: defaults, fakes and demo data. Never deployed."""
