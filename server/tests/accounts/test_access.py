@@ -1,0 +1,92 @@
+import re
+
+import jwt
+import pytest
+
+from beltround.api import build_openapi_document
+from tests.support.administration import add_membership, delete_memberships, update_user
+from tests.support.api import assert_problem
+from tests.support.oauth import get_current_user
+
+PROTECTED_OPERATIONS = [
+    (method, re.sub(r"{\w+}", "1", path))
+    for path, path_item in build_openapi_document()["paths"].items()
+    for method in path_item
+    if path != "/health"
+]
+
+
+def decode_claims(token):
+    return jwt.decode(token, options={"verify_signature": False})
+
+
+def test_me_describes_the_user_and_their_sites(technician, site):
+    assert technician.get("/me").json() == {
+        "id": str(technician.user.id),
+        "name": "Test Technician",
+        "role": "technician",
+        "email": technician.user.email,
+        "phone": technician.user.phone,
+        "siteIds": [str(site.site_id)],
+        "sites": [{"id": str(site.site_id), "name": "Test Site", "timezone": "Australia/Perth"}],
+    }
+
+
+@pytest.mark.parametrize(("method", "path"), PROTECTED_OPERATIONS)
+def test_anonymous_request_is_401(client, method, path):
+    response = client.request(method, path)
+    assert_problem(response, 401, "unauthenticated")
+    assert response.headers["www-authenticate"] == "Bearer"
+
+
+def test_malformed_token_is_401(client):
+    assert_problem(get_current_user(client, "not.a.token"), 401, "unauthenticated")
+
+
+def test_expired_token_is_401(client, settings, technician):
+    claims = decode_claims(technician.token) | {"exp": 1}
+    token = jwt.encode(claims, settings.secret_key.get_secret_value())
+    assert_problem(get_current_user(client, token), 401, "unauthenticated")
+
+
+@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+def test_token_without_the_server_signature_is_401(client, technician, key, algorithm):
+    token = jwt.encode(decode_claims(technician.token), key, algorithm)
+    assert_problem(get_current_user(client, token), 401, "unauthenticated")
+
+
+def test_deactivation_applies_to_the_next_request(technician, run_sql):
+    run_sql(update_user(technician.user, is_active=False))
+    assert_problem(technician.get("/me"), 401, "unauthenticated")
+
+
+def test_role_change_applies_to_the_next_request(planner, run_sql):
+    run_sql(update_user(planner.user, role="technician"))
+    assert_problem(planner.get("/events"), 403, "forbidden")
+
+
+def test_removed_site_applies_to_the_next_request(technician, site, run_sql):
+    run_sql(delete_memberships(technician.user))
+    assert technician.get("/me").json()["siteIds"] == []
+    assert_problem(technician.get(f"/sites/{site.site_id}/bundle"), 404, "not_found")
+
+
+def test_added_site_applies_to_the_next_request(technician, other_site, run_sql):
+    run_sql(add_membership(technician.user, other_site))
+    assert technician.get(f"/sites/{other_site.site_id}/bundle").status_code == 200
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/sites/{}/bundle",
+        "/sites/{}/alert-recipients",
+        "/events",
+        "/events/counts",
+        "/me/events",
+        "/me/inspections",
+    ],
+)
+def test_another_site_is_404(admin, other_site, path):
+    site_id = other_site.site_id
+    assert_problem(admin.get(path.format(site_id), siteId=site_id), 404, "not_found")
