@@ -1,9 +1,11 @@
 """Run as `python -m dev <command>`."""
 
 import os
+from threading import Thread
 
 import typer
 import uvicorn
+from celery.beat import Service as BeatService
 
 from beltround.core.broker import create_celery
 from beltround.core.database import Database
@@ -51,7 +53,9 @@ def run_worker() -> None:
     """Run the worker and beat. Alerts are recorded at /dev/messages, not sent."""
     settings = load_dev_settings()
     worker = create_worker(settings, FakeMessenger(settings))
-    worker.start(["--quiet", "worker", "--beat", "--loglevel=WARNING"])
+    # As a daemon thread, beat cannot outlive the worker or delay its exit.
+    Thread(target=BeatService(worker).start, daemon=True).start()
+    worker.start(["--quiet", "worker", "--loglevel=WARNING"])
 
 
 @cli.command("drop")

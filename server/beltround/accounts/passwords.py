@@ -6,8 +6,10 @@ from passlib.context import CryptContext
 
 MAX_PASSWORD_LENGTH = 256
 
-_context = CryptContext(schemes=["argon2"])
-# Each Argon2 hash allocates 64 MiB, so a burst of sign-ins has to queue.
+_context = CryptContext(
+    schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=3, argon2__parallelism=1
+)
+# Each Argon2 hash allocates 19 MiB, so a burst of sign-ins has to queue.
 _hash_slots = BoundedSemaphore(2)
 
 

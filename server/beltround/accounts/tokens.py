@@ -2,10 +2,12 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
+from functools import cache
 from hashlib import sha256
 from uuid import UUID
 
 import jwt
+from pydantic import SecretStr
 
 from beltround.accounts.models import UserModel
 from beltround.core.errors import ApiError, ErrorCode
@@ -25,6 +27,11 @@ def compute_digest(value: str) -> str:
     return sha256(value.encode(errors="replace")).hexdigest()
 
 
+@cache
+def load_signing_key(secret_key: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret_key.get_secret_value(), SIGNING_ALGORITHM)
+
+
 def encode_access_token(settings: Settings, user_id: int, family_id: UUID) -> str:
     return _sign_claims(settings, {"aud": API_AUDIENCE, "sub": str(user_id), "sid": str(family_id)})
 
@@ -40,7 +47,7 @@ def decode_access_token(settings: Settings, token: str) -> AccessToken:
     try:
         claims = jwt.decode(
             token.encode(errors="replace"),
-            settings.secret_key.get_secret_value(),
+            load_signing_key(settings.secret_key),
             algorithms=[SIGNING_ALGORITHM],
             audience=API_AUDIENCE,
             options={"require": ["exp", "sid"]},
@@ -55,6 +62,6 @@ def _sign_claims(settings: Settings, claims: dict[str, str]) -> str:
     expires_at = issued_at + timedelta(seconds=settings.access_token_lifetime_seconds)
     return jwt.encode(
         {**claims, "iat": issued_at, "exp": expires_at},
-        settings.secret_key.get_secret_value(),
+        load_signing_key(settings.secret_key),
         SIGNING_ALGORITHM,
     )

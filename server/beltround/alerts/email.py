@@ -1,5 +1,6 @@
 """Sends email over SMTP."""
 
+from contextlib import closing, suppress
 from dataclasses import dataclass
 from email.headerregistry import Address
 from email.message import EmailMessage
@@ -8,6 +9,8 @@ from email.utils import formatdate, make_msgid, parseaddr
 import aiosmtplib
 
 from beltround.core.settings import Settings
+
+QUIT_TIMEOUT_SECONDS = 0.5
 
 
 @dataclass(frozen=True)
@@ -24,8 +27,8 @@ class SmtpMailer:
     async def send_email(self, to: str, email: Email) -> None:
         settings = self._settings
         password = settings.smtp_password
-        await aiosmtplib.send(
-            self._build_message(to, email),
+        message = self._build_message(to, email)
+        client = aiosmtplib.SMTP(
             hostname=settings.smtp_host,
             port=settings.smtp_port,
             use_tls=settings.smtp_security == "tls",
@@ -35,6 +38,12 @@ class SmtpMailer:
             password=password.get_secret_value() if password else None,
             timeout=settings.alert_timeout_seconds,
         )
+        with closing(client):
+            await client.connect()
+            await client.send_message(message)
+            # The message is accepted by now: failing on QUIT would make a retry send it twice.
+            with suppress(aiosmtplib.SMTPException, OSError):
+                await client.quit(timeout=QUIT_TIMEOUT_SECONDS)
 
     def _build_message(self, to: str, email: Email) -> EmailMessage:
         sender = self._settings.smtp_sender or ""

@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from beltround.alerts.scheduling import schedule_alerts
 from beltround.events.models import EventModel, EventPriority, EventSourceType
-from beltround.live.changes import Change, Entity, publish_change
+from beltround.live.changes import Entity, publish_change
 
 _INSERT_EVENTS = insert(EventModel).returning(EventModel.id, EventModel.priority)
 
@@ -52,13 +52,5 @@ def create_events(session: Session, source: EventSource, findings: Sequence[Find
     critical_ids = [event.id for event in events if event.priority is EventPriority.CRITICAL]
     schedule_alerts(session, source.site_id, critical_ids)
     event_ids = [event.id for event in events]
-    publish_change(
-        session,
-        Change(
-            entity=Entity.EVENT,
-            site_id=source.site_id,
-            ids=[str(event_id) for event_id in event_ids],
-            author_id=source.logged_by_id,
-        ),
-    )
+    publish_change(session, Entity.EVENT, source.site_id, event_ids, author_id=source.logged_by_id)
     return event_ids

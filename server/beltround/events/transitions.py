@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 from beltround.accounts.models import UserModel
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.events.models import EventModel, EventStatus
-from beltround.live.changes import Change, Entity, publish_change
+from beltround.live.changes import Entity, publish_change
 
 
 def mark_acknowledged(session: Session, event: EventModel, user_id: int) -> None:
@@ -33,12 +33,4 @@ def mark_closed(session: Session, event: EventModel, user_id: int, note: str) ->
 
 
 def publish_event_change(session: Session, event: EventModel) -> None:
-    publish_change(
-        session,
-        Change(
-            entity=Entity.EVENT,
-            site_id=event.site_id,
-            ids=[str(event.id)],
-            author_id=event.logged_by_id,
-        ),
-    )
+    publish_change(session, Entity.EVENT, event.site_id, [event.id], author_id=event.logged_by_id)

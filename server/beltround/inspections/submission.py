@@ -22,7 +22,7 @@ from beltround.inspection_templates.service import PublishedVersion, get_publish
 from beltround.inspections.answers import SelectedChoice, validate_answers
 from beltround.inspections.models import InspectionModel
 from beltround.inspections.schemas import Inspection, InspectionCreate
-from beltround.live.changes import Change, Entity, publish_change
+from beltround.live.changes import Entity, publish_change
 from beltround.photos.service import attach_photos
 from beltround.sites.service import get_site
 
@@ -75,15 +75,7 @@ def _insert_inspection(
     photo_ids = [photo_id for answer in body.answers for photo_id in answer.photo_ids]
     attach_photos(session, user, inspection.site_id, photo_ids)
     create_events(session, _build_event_source(inspection), findings)
-    publish_change(
-        session,
-        Change(
-            entity=Entity.INSPECTION,
-            site_id=inspection.site_id,
-            ids=[str(inspection.id)],
-            author_id=user.id,
-        ),
-    )
+    publish_change(session, Entity.INSPECTION, template.site_id, [body.id], author_id=user.id)
     return inspection
 
 

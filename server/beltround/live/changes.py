@@ -1,6 +1,8 @@
 """Announces changes to every API process, through PostgreSQL NOTIFY."""
 
+from collections.abc import Sequence
 from enum import StrEnum, auto
+from uuid import UUID
 
 from sqlalchemy import ARRAY, Text, bindparam, event, func, select
 from sqlalchemy.orm import Session
@@ -27,16 +29,24 @@ class Change(Schema):
     entity: Entity
     site_id: Id
     ids: list[str]
-    author_id: Id | None = None
+    author_id: Id | None
     """The one technician who may hear of it. Null means every member of the site."""
 
 
-def publish_change(session: Session, change: Change) -> None:
-    """Announce `change` if, and when, the session's transaction commits."""
+def publish_change(
+    session: Session,
+    entity: Entity,
+    site_id: int,
+    ids: Sequence[int | UUID],
+    *,
+    author_id: int | None,
+) -> None:
+    """Announce the change if, and when, the session's transaction commits."""
     payloads = session.info.setdefault(_PAYLOADS_KEY, [])
-    for start_index in range(0, len(change.ids), MAX_IDS_PER_NOTIFICATION):
-        ids = change.ids[start_index : start_index + MAX_IDS_PER_NOTIFICATION]
-        payloads.append(change.model_copy(update={"ids": ids}).model_dump_json())
+    for start_index in range(0, len(ids), MAX_IDS_PER_NOTIFICATION):
+        batch = [str(item) for item in ids[start_index : start_index + MAX_IDS_PER_NOTIFICATION]]
+        change = Change(entity=entity, site_id=site_id, ids=batch, author_id=author_id)
+        payloads.append(change.model_dump_json())
 
 
 @event.listens_for(Session, "before_commit")

@@ -3,7 +3,7 @@ from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.errors import build_not_found_error
-from beltround.live.changes import Change, Entity, publish_change
+from beltround.live.changes import Entity, publish_change
 from beltround.sites.models import ConveyorModel, SiteModel
 
 
@@ -25,7 +25,7 @@ def advance_revision(session: Session, site_id: int) -> int:
         .values(revision=SiteModel.revision + 1)
         .returning(SiteModel.revision)
     ).one()
-    publish_change(session, Change(entity=Entity.BUNDLE, site_id=site_id, ids=[str(site_id)]))
+    publish_change(session, Entity.BUNDLE, site_id, [site_id], author_id=None)
     return revision
 
 

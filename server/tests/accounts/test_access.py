@@ -3,6 +3,7 @@ import re
 import jwt
 import pytest
 
+from beltround.accounts.tokens import load_signing_key
 from beltround.api import build_openapi_document
 from tests.support.administration import add_membership, delete_memberships, update_user
 from tests.support.api import assert_problem
@@ -45,11 +46,13 @@ def test_malformed_token_is_401(client):
 
 def test_expired_token_is_401(client, settings, technician):
     claims = decode_claims(technician.token) | {"exp": 1}
-    token = jwt.encode(claims, settings.secret_key.get_secret_value())
+    token = jwt.encode(claims, load_signing_key(settings.secret_key))
     assert_problem(get_current_user(client, token), 401, "unauthenticated")
 
 
-@pytest.mark.parametrize(("key", "algorithm"), [("k" * 32, "HS256"), (None, "none")])
+@pytest.mark.parametrize(
+    ("key", "algorithm"), [(jwt.Key.load("k" * 32, "HS256"), "HS256"), (None, "none")]
+)
 def test_token_without_the_server_signature_is_401(client, technician, key, algorithm):
     token = jwt.encode(decode_claims(technician.token), key, algorithm)
     assert_problem(get_current_user(client, token), 401, "unauthenticated")

@@ -93,6 +93,12 @@ def test_stalled_address_delays_no_other(get_event, deliver_alerts, sms_gateway,
         sms_gateway.is_stopping.set()
 
 
+def test_accepted_email_counts_as_sent_when_quit_stalls(get_event, deliver_alerts, inbox):
+    inbox.stalls_on_quit = True
+    deliver_alerts()
+    assert get_progress(get_event()) == ("sent", 8, True)
+
+
 def test_recovers_after_both_servers_were_down(
     get_event, deliver_alerts, run_sql, assert_each_contact_alerted_once
 ):

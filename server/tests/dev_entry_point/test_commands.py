@@ -132,6 +132,14 @@ def test_retires_and_restores_a_template(client, technician):
     assert post_inspection(technician).status_code == 201
 
 
+def test_beat_delivers_an_alert_whose_broker_message_was_lost(database_url, technician):
+    event_id = create_event(technician, "critical")["id"]
+    # `prepare` purges the broker's queue.
+    start_command(database_url, "prepare").wait()
+    with run_service(database_url, "worker"):
+        assert wait_until(lambda: technician.get(f"/events/{event_id}").json()["notifiedAt"])
+
+
 @pytest.mark.parametrize("stop_signal", [signal.SIGINT, signal.SIGTERM])
 def test_worker_records_alerts_and_exits_cleanly(database_url, client, technician, stop_signal):
     recipient = technician.site.recipients[0]

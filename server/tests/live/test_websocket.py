@@ -6,8 +6,9 @@ import pytest
 from sqlalchemy import text
 from starlette.websockets import WebSocketDisconnect
 
+from beltround.accounts.tokens import load_signing_key
 from beltround.inspection_templates.service import retire_template
-from beltround.live.changes import Change, Entity, publish_change
+from beltround.live.changes import Entity, publish_change
 from beltround.live.hub import LISTENER_APPLICATION_NAME
 from tests.support.administration import (
     add_membership,
@@ -98,7 +99,7 @@ def test_deactivation_closes_an_open_socket(technician, planner, run_sql):
 def test_token_expiry_closes_an_open_socket(planner, settings):
     claims = jwt.decode(planner.token, options={"verify_signature": False})
     claims["exp"] = claims["iat"] + 3
-    planner.token = jwt.encode(claims, settings.secret_key.get_secret_value())
+    planner.token = jwt.encode(claims, load_signing_key(settings.secret_key))
     with connect_as(planner) as websocket:
         assert_closed_as_unauthenticated(websocket)
 
@@ -141,5 +142,5 @@ def test_splits_a_change_that_exceeds_the_notification_size(planner, site, datab
     ids = [str(uuid4()) for _ in range(300)]
     with connect_as(planner) as websocket:
         with database.sessions.begin() as session:
-            publish_change(session, Change(entity=Entity.INSPECTION, site_id=site.site_id, ids=ids))
+            publish_change(session, Entity.INSPECTION, site.site_id, ids, author_id=None)
         assert [item for _ in range(3) for item in websocket.receive_json()["ids"]] == ids

@@ -21,6 +21,12 @@ class SmtpInbox:
         self.recipients = []
         self.refused_addresses = set()
         self.stalled_addresses = set()
+        self.stalls_on_quit = False
+
+    async def handle_QUIT(self, _server, _session, _envelope):  # noqa: N802
+        if self.stalls_on_quit:
+            await asyncio.Event().wait()
+        return "221 Bye"
 
     async def handle_RCPT(self, _server, _session, envelope, address, _options):  # noqa: N802
         if address in self.stalled_addresses:

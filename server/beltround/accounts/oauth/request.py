@@ -1,5 +1,6 @@
 """Adapts a Starlette request to Authlib, which has no FastAPI server integration."""
 
+import re
 from collections.abc import Mapping
 from typing import Annotated, cast
 
@@ -11,6 +12,9 @@ from starlette.datastructures import ImmutableMultiDict
 from beltround.accounts.models import UserModel
 from beltround.accounts.oauth.clients import Client, OAuthConfig
 from beltround.core.errors import ApiError, ErrorCode
+
+# PostgreSQL text holds neither NUL nor a lone surrogate.
+UNSTORABLE_CHARACTER = re.compile(r"[\x00\ud800-\udfff]")
 
 Parameters = ImmutableMultiDict[str, str]
 
@@ -54,7 +58,7 @@ async def get_oauth_request(request: Request) -> OAuthRequest:
     async with request.form(max_files=0, max_fields=20) as form:
         fields = [(name, str(value)) for name, value in form.multi_items()]
     values = [value for _name, value in fields + request.query_params.multi_items()]
-    if any("\x00" in value for value in values):
+    if any(UNSTORABLE_CHARACTER.search(value) for value in values):
         raise ApiError(ErrorCode.BAD_REQUEST)
     config = cast(OAuthConfig, request.app.state.oauth_config)
     return OAuthRequest(request, config, Parameters(fields))
