@@ -1,0 +1,35 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
+
+import { BrandGradient } from '../../../shared/components/BrandGradient';
+import { Logo } from '../../../shared/components/Logo';
+import { Text } from '../../../shared/components/Text';
+import { colors } from '../../../shared/theme';
+import { styles } from './AuthLayout.styles';
+
+/** The logo on the full gradient, above a card that holds `children`. */
+export function AuthLayout({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  return (
+    <BrandGradient style={styles.fill}>
+      <SafeAreaView style={styles.fill}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <View style={styles.brand}>
+            <View style={styles.logoTile}>
+              <Logo size={112} />
+            </View>
+            <Text variant="display" role="heading" color={colors.onPrimary} align="center">
+              {t('appName')}
+            </Text>
+            <Text color={colors.onPrimary} align="center">
+              {t('auth.tagline')}
+            </Text>
+          </View>
+          <View style={styles.card}>{children}</View>
+        </ScrollView>
+      </SafeAreaView>
+    </BrandGradient>
+  );
+}

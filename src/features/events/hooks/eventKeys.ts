@@ -1,0 +1,12 @@
+import type { EventQuery } from '../../../shared/services/eventApi';
+import { SERVER_KEY } from '../../../shared/session/queryCache';
+
+const LISTS_KEY = [SERVER_KEY, 'event', 'list'];
+
+export const eventKeys = {
+  lists: LISTS_KEY,
+  list: (query: EventQuery) => [...LISTS_KEY, query],
+  ownList: (siteId: string) => [...LISTS_KEY, 'own', siteId],
+  counts: (siteId: string) => [SERVER_KEY, 'event', 'counts', siteId],
+  detail: (eventId: string) => [SERVER_KEY, 'event', 'detail', eventId],
+};

@@ -1,0 +1,1 @@
+export { OwnEventList } from './components/OwnEventList';

@@ -1,0 +1,95 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ScreenProps } from '../../../navigation/routes';
+import { Banner } from '../../../shared/components/Banner';
+import { Button } from '../../../shared/components/Button';
+import { CommentInput } from '../../../shared/components/CommentInput';
+import { LoadingScreen } from '../../../shared/components/LoadingScreen';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { SectionLabel } from '../../../shared/components/SectionLabel';
+import { showToast } from '../../../shared/components/toast';
+import { useAction } from '../../../shared/hooks/useAction';
+import { useIsOnline } from '../../../shared/hooks/useSyncState';
+import { useCurrentUser } from '../../../shared/session/contexts';
+import { confirmDeletion } from '../../../shared/utils/confirmDeletion';
+import { joinParts } from '../../../shared/utils/text';
+import { ConnectionNeededNotice } from '../components/ConnectionNeededNotice';
+import { EventSummaryCard } from '../components/EventSummaryCard';
+import { useEvent } from '../hooks/useEvents';
+import { useEventTransitions } from '../hooks/useEventTransitions';
+
+export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'>) {
+  const { t } = useTranslation('translation', { keyPrefix: 'events.close' });
+  const { eventId } = route.params;
+  const user = useCurrentUser();
+  const isOnline = useIsOnline();
+  const { data: event, error, refetch } = useEvent(eventId);
+  const transitions = useEventTransitions(eventId);
+  const [text, setText] = useState('');
+  const [hasTriedBlank, setHasTriedBlank] = useState(false);
+  const note = text.trim();
+  const isClosed = event?.status === 'closed';
+  // Read from the event, so that it also holds when the response was lost and the refetch was not.
+  const isClosedByUser = isClosed && event.closedByName === user.name && event.closedNote === note;
+
+  const close = useAction(async () => {
+    if (note === '') setHasTriedBlank(true);
+    else await transitions.close(note);
+  });
+
+  usePreventRemove(note !== '' && !isClosed, async ({ data }) => {
+    if (await confirmDeletion({ title: t('discardTitle') })) navigation.dispatch(data.action);
+  });
+
+  useEffect(() => {
+    if (!isClosedByUser) return;
+    navigation.goBack();
+    showToast(t('closed'));
+  }, [isClosedByUser, navigation, t]);
+
+  if (!event) return <LoadingScreen title={t('title')} error={error} onRetry={refetch} />;
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title={t('title')}
+          subtitle={joinParts(event.conveyorCode, event.conveyorName)}
+        />
+      }
+      footer={
+        <>
+          <ConnectionNeededNotice />
+          <Button
+            label={t('title')}
+            icon="check"
+            isDisabled={!isOnline || isClosed}
+            isLoading={close.isPending}
+            onPress={close.run}
+          />
+        </>
+      }
+    >
+      {isClosed && !isClosedByUser && (
+        <Banner
+          tone="info"
+          icon="account-check-outline"
+          message={t('alreadyClosed', { name: event.closedByName, note: event.closedNote })}
+        />
+      )}
+      <EventSummaryCard event={event} showsPhotos={false} />
+      <SectionLabel label={t('noteLabel')} />
+      <CommentInput
+        kind="note"
+        label={t('noteLabel')}
+        placeholder={t('notePlaceholder')}
+        value={text}
+        error={hasTriedBlank && note === '' ? t('noteRequired') : undefined}
+        onChangeText={setText}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { RowCard } from '../../../shared/components/Card';
+import { ListRow } from '../../../shared/components/ListRow';
+import { Logo } from '../../../shared/components/Logo';
+import { Text } from '../../../shared/components/Text';
+import { radius, tones } from '../../../shared/theme';
+import type { ConveyorGroup, TemplateRowData } from '../conveyorGroups';
+import { TemplateRow } from './TemplateRow';
+
+interface ConveyorCardProps {
+  group: ConveyorGroup;
+  onOpen: (row: TemplateRowData) => void;
+}
+
+export function ConveyorCard({ group: { conveyor, rows }, onOpen }: ConveyorCardProps) {
+  const { t } = useTranslation();
+  return (
+    <RowCard>
+      <ListRow
+        leading={
+          <View style={styles.logoTile}>
+            <Logo size={44} />
+          </View>
+        }
+      >
+        <Text variant="title" role="heading">
+          {conveyor.code}
+        </Text>
+        <Text variant="secondary">{conveyor.name}</Text>
+      </ListRow>
+      {rows.map((row) => (
+        <TemplateRow key={row.draft?.id ?? row.template.id} row={row} onPress={() => onOpen(row)} />
+      ))}
+      {rows.length === 0 && (
+        <ListRow>
+          <Text variant="secondary">{t('inspections.noTemplates')}</Text>
+        </ListRow>
+      )}
+    </RowCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  logoTile: { borderRadius: radius.thumbnail, backgroundColor: tones.ok.background },
+});

@@ -1,0 +1,26 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../../shared/components/EmptyState';
+import { LoadState } from '../../../shared/components/LoadState';
+import { Screen } from '../../../shared/components/Screen';
+import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+
+/** The screen of a draft that is still loading, failed to load, or is gone. */
+export function DraftPlaceholder({ title, query }: { title: string; query: UseQueryResult }) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<ScreenHeader title={title} />}>
+      {query.data === undefined ? (
+        <LoadState error={query.error} onRetry={query.refetch} />
+      ) : (
+        <EmptyState
+          icon="clipboard-off-outline"
+          tone="neutral"
+          title={t('inspections.missingTitle')}
+          message={t('inspections.missingMessage')}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClientProvider } from '@tanstack/react-query';
+
+import { RestoreFailedScreen } from '../features/auth/screens/RestoreFailedScreen';
+import { SignInScreen } from '../features/auth/screens/SignInScreen';
+import { CloseEventScreen } from '../features/events/screens/CloseEventScreen';
+import { EventDetailScreen } from '../features/events/screens/EventDetailScreen';
+import { InspectionDetailScreen } from '../features/inspections/screens/InspectionDetailScreen';
+import { InspectionReviewScreen } from '../features/inspections/screens/InspectionReviewScreen';
+import { InspectionStepScreen } from '../features/inspections/screens/InspectionStepScreen';
+import { QuestionListScreen } from '../features/inspections/screens/QuestionListScreen';
+import { PhotoViewerScreen } from '../features/photos/screens/PhotoViewerScreen';
+import { DataCollectionScreen } from '../features/settings/screens/DataCollectionScreen';
+import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
+import { SessionContext, UserContext } from '../shared/session/contexts';
+import { colors } from '../shared/theme';
+import { useAuthStore } from '../store/useAuthStore';
+import { HomeTabs } from './HomeTabs';
+import type { RootStackParamList } from './routes';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const NAVIGATION_THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, primary: colors.primary, background: colors.canvas },
+};
+
+export function RootNavigator() {
+  const auth = useAuthStore();
+  if (auth.status === 'restoring') return null;
+  if (auth.status === 'restoreFailed') return <RestoreFailedScreen />;
+  if (auth.status === 'signedOut') return <SignInScreen expiredUserId={auth.expiredUserId} />;
+
+  return (
+    <SessionContext value={auth.session}>
+      <UserContext value={auth.user}>
+        <QueryClientProvider client={auth.session.queryCache.client}>
+          <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="Home" component={HomeTabs} />
+              <Stack.Screen name="InspectionStep" component={InspectionStepScreen} />
+              <Stack.Screen name="QuestionList" component={QuestionListScreen} />
+              <Stack.Screen name="InspectionReview" component={InspectionReviewScreen} />
+              <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+              <Stack.Screen name="EventDetail" component={EventDetailScreen} />
+              <Stack.Screen name="CloseEvent" component={CloseEventScreen} />
+              <Stack.Screen
+                name="PhotoViewer"
+                component={PhotoViewerScreen}
+                options={{ animation: 'fade' }}
+              />
+              <Stack.Screen name="Settings" component={SettingsScreen} />
+              <Stack.Screen name="DataCollection" component={DataCollectionScreen} />
+            </Stack.Navigator>
+          </NavigationContainer>
+        </QueryClientProvider>
+      </UserContext>
+    </SessionContext>
+  );
+}

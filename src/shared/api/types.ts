@@ -1,0 +1,26 @@
+import type { components } from './generated/schema';
+
+export type Schemas = components['schemas'];
+
+export type Problem = Schemas['Problem'];
+export type CurrentUser = Schemas['CurrentUser'];
+export type Site = Schemas['Site'];
+export type SiteBundle = Schemas['SiteBundle'];
+export type Conveyor = Schemas['Conveyor'];
+export type Template = Schemas['Template'];
+export type Question = Schemas['Question'];
+export type Choice = Schemas['Choice'];
+export type Outcome = Choice['outcome'];
+export type InspectionCreate = Schemas['InspectionCreate'];
+export type Inspection = Schemas['Inspection'];
+export type InspectionSummary = Schemas['InspectionSummary'];
+export type InspectionDetail = Schemas['InspectionDetail'];
+export type SiteEvent = Schemas['Event'];
+export type EventStatus = SiteEvent['status'];
+export type EventPriority = SiteEvent['priority'];
+export type EventCounts = Schemas['EventCounts'];
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}

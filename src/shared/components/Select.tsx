@@ -1,0 +1,103 @@
+import { type ReactNode, useRef } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+
+import { useDevice } from '../session/contexts';
+import { colors, radius, shadows, spacing, touchTarget } from '../theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+const MENU_WIDTH = 320;
+
+export interface SelectOption<Value extends string> {
+  value: Value;
+  label: string;
+  description?: string;
+}
+
+interface SelectProps<Value extends string> {
+  /** Names the list for screen readers. */
+  label: string;
+  options: SelectOption<Value>[];
+  value: Value | null;
+  onChange: (value: Value) => void;
+  /** The control that opens the list. Dropdown's own has no role and no pressed state. */
+  renderTrigger: (open: () => void) => ReactNode;
+}
+
+export function Select<Value extends string>(props: SelectProps<Value>) {
+  const { systemUi } = useDevice();
+  const { width, height, fontScale } = useWindowDimensions();
+  const dropdownRef = useRef<IDropdownRef>(null);
+  const menuWidth = Math.min(MENU_WIDTH * fontScale, width - 2 * spacing.lg);
+
+  return (
+    <View style={styles.anchor}>
+      <Dropdown
+        ref={dropdownRef}
+        // A modal list: one that hangs below its trigger can run off a narrow screen.
+        mode="modal"
+        data={props.options.map((option) => ({ ...option }))}
+        labelField="label"
+        valueField="value"
+        value={props.value}
+        placeholder=""
+        autoScroll={false}
+        onChange={(option: SelectOption<Value>) => {
+          systemUi.playSelectionHaptic();
+          props.onChange(option.value);
+        }}
+        style={styles.hidden}
+        selectedTextProps={{ 'aria-hidden': true, style: styles.noDisplay }}
+        renderRightIcon={() => null}
+        backgroundColor={colors.scrim}
+        activeColor={colors.primaryTint}
+        containerStyle={[styles.menu, { width: menuWidth, maxHeight: height * 0.7 }]}
+        flatListProps={{
+          role: 'menu',
+          accessibilityLabel: props.label,
+          ListHeaderComponent: (
+            <Text variant="section" style={styles.title}>
+              {props.label}
+            </Text>
+          ),
+        }}
+        renderItem={(option: SelectOption<Value>, isSelected) => (
+          <View accessible role="menuitem" aria-selected={isSelected} style={styles.option}>
+            <View style={styles.optionText}>
+              <Text variant="row">{option.label}</Text>
+              {option.description !== undefined && (
+                <Text variant="secondary">{option.description}</Text>
+              )}
+            </View>
+            {isSelected && <Icon name="check" color={colors.primary} />}
+          </View>
+        )}
+      />
+      {/* eslint-disable-next-line react-hooks/refs -- the ref is read on a tap, not during render */}
+      {props.renderTrigger(() => dropdownRef.current?.open())}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  anchor: { maxWidth: '100%', flexShrink: 1 },
+  hidden: { position: 'absolute', top: 0, left: 0, width: 1, height: 1 },
+  noDisplay: { display: 'none' },
+  menu: {
+    borderWidth: 0,
+    borderRadius: radius.card,
+    overflow: 'hidden',
+    boxShadow: shadows.floating,
+  },
+  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  option: {
+    minHeight: touchTarget.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  optionText: { flex: 1 },
+});

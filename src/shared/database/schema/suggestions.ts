@@ -1,0 +1,14 @@
+import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+export type SuggestionKind = 'comment' | 'note';
+
+/** Text that the user has entered before, for autocomplete. */
+export const suggestions = sqliteTable(
+  'suggestions',
+  {
+    kind: text('kind').$type<SuggestionKind>().notNull(),
+    text: text('text').notNull(),
+    lastUsedAt: text('last_used_at').notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.kind, table.text] })],
+);

@@ -1,0 +1,93 @@
+import type { AxiosRequestConfig } from 'axios';
+
+export type Unsubscribe = () => void;
+
+export interface SecureStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export type SqlValue = string | number | null;
+
+export interface SqliteConnection {
+  /** Runs one statement and returns its rows as arrays of column values. */
+  query(sql: string, parameters: SqlValue[]): Promise<SqlValue[][]>;
+  /** Runs any number of statements that have no parameters. */
+  executeScript(sql: string): Promise<void>;
+}
+
+export interface Sqlite {
+  openConnection(fileName: string): Promise<SqliteConnection>;
+}
+
+export interface AuthorizationGrant {
+  code: string;
+  codeVerifier: string;
+  redirectUri: string;
+}
+
+export interface AuthorizationBrowser {
+  /** Resolves to null when the user closes the sign-in page. */
+  requestGrant(authorizationUrl: string, clientId: string): Promise<AuthorizationGrant | null>;
+}
+
+export type PhotoSource = 'camera' | 'library';
+
+export interface PhotoPicker {
+  requestPermission(source: PhotoSource): Promise<boolean>;
+  /** Resolves to temporary URIs of the original images; empty when the user cancels. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
+  /** The result of a `pickPhotos` call during which the OS killed the app. */
+  recoverPhotos(): Promise<string[]>;
+  /** Resolves to the temporary URI of a JPEG in the upload size. */
+  compressPhoto(uri: string): Promise<string>;
+}
+
+/** Paths are relative to permanent storage: the iOS container path changes between app updates. */
+export interface PhotoFiles {
+  saveFile(temporaryUri: string, localPath: string): Promise<void>;
+  /** Resolves to null when the file does not exist. */
+  getFileUri(localPath: string): Promise<string | null>;
+  /** A value for `FormData.append`; null when the file does not exist. */
+  getUploadPart(localPath: string): Promise<Blob | null>;
+  deleteFile(localPath: string): Promise<void>;
+  getDirectorySizeBytes(directoryPath: string): Promise<number>;
+}
+
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationProvider {
+  /** Resolves to null without permission or a provider. May never settle, so never await it. */
+  getCoordinates(): Promise<Coordinates | null>;
+}
+
+export interface Network {
+  httpAdapter: AxiosRequestConfig['adapter'];
+  openSocket(url: string): WebSocket;
+  subscribe(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface SystemUi {
+  openSettings(): Promise<void>;
+  shareText(title: string, message: string): Promise<void>;
+  playSelectionHaptic(): void;
+  subscribeToForeground(listener: () => void): Unsubscribe;
+  /** While subscribed, the Android back button calls the newest listener and nothing else. */
+  subscribeToBackButton(listener: () => void): Unsubscribe;
+}
+
+/** Everything that the app needs from the phone. The entry point supplies it. */
+export interface DeviceServices {
+  secureStorage: SecureStorage;
+  sqlite: Sqlite;
+  authorizationBrowser: AuthorizationBrowser;
+  photoPicker: PhotoPicker;
+  photoFiles: PhotoFiles;
+  location: LocationProvider;
+  network: Network;
+  systemUi: SystemUi;
+}

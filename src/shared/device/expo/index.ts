@@ -1,0 +1,20 @@
+import type { DeviceServices } from '../DeviceServices';
+import { expoAuthorizationBrowser } from './authorizationBrowser';
+import { expoLocation } from './location';
+import { expoNetwork } from './network';
+import { expoPhotoFiles } from './photoFiles';
+import { expoPhotoPicker } from './photoPicker';
+import { expoSecureStorage } from './secureStorage';
+import { expoSqlite } from './sqlite';
+import { expoSystemUi } from './systemUi';
+
+export const expoDeviceServices: DeviceServices = {
+  secureStorage: expoSecureStorage,
+  sqlite: expoSqlite,
+  authorizationBrowser: expoAuthorizationBrowser,
+  photoPicker: expoPhotoPicker,
+  photoFiles: expoPhotoFiles,
+  location: expoLocation,
+  network: expoNetwork,
+  systemUi: expoSystemUi,
+};

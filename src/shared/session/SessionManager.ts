@@ -1,0 +1,130 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { getTableName } from 'drizzle-orm';
+
+import { type AuthState, useAuthStore } from '../../store/useAuthStore';
+import { dismissDialog } from '../../store/useDialogStore';
+import {
+  findSelectedSite,
+  setUnsentRecordCount,
+  useSettingsStore,
+} from '../../store/useSettingsStore';
+import { TokenStore } from '../api/TokenStore';
+import type { CurrentUser } from '../api/types';
+import { getUserDatabase } from '../database/getUserDatabase';
+import { listQueueEntries } from '../database/repositories/syncQueueRepository';
+import { syncQueue } from '../database/schema';
+import {
+  exchangeGrant,
+  getAuthorizationUrl,
+  OAUTH_CLIENT_ID,
+  revokeRefreshToken,
+} from '../services/authApi';
+import { checkHealth } from '../services/healthApi';
+import { fetchTokenOwner } from '../services/userApi';
+import { logError } from '../utils/logError';
+import { type SessionDependencies, UserSession } from './UserSession';
+
+// Async storage decides who is signed in: the iOS keychain keeps tokens after an uninstall.
+const ACTIVE_USER_KEY = 'activeUser';
+
+function setAuthState(state: AuthState): void {
+  useAuthStore.setState(state, true);
+}
+
+function getSelectedSiteId(): string | null {
+  const auth = useAuthStore.getState();
+  if (auth.status !== 'signedIn') return null;
+  return findSelectedSite(auth.user, useSettingsStore.getState().selectedSiteId)?.id ?? null;
+}
+
+/** Starts and ends user sessions. */
+export class SessionManager {
+  private closeActiveSession: (() => void) | null = null;
+
+  constructor(private readonly dependencies: SessionDependencies) {}
+
+  /** Needs no network. */
+  async restoreSession(): Promise<void> {
+    try {
+      await useSettingsStore.persist.rehydrate();
+      const userJson = await AsyncStorage.getItem(ACTIVE_USER_KEY);
+      if (userJson === null) setAuthState({ status: 'signedOut', expiredUserId: null });
+      else await this.openSession(JSON.parse(userJson) as CurrentUser);
+    } catch (error) {
+      logError(error);
+      setAuthState({ status: 'restoreFailed' });
+    }
+  }
+
+  /** Resolves without a session when the user closes the sign-in page. */
+  async signIn(): Promise<void> {
+    const { device, httpClient } = this.dependencies;
+    // Checked first: the browser's own error page would offer no way back to a retry.
+    await checkHealth(httpClient);
+    const grant = await device.authorizationBrowser.requestGrant(
+      getAuthorizationUrl(httpClient),
+      OAUTH_CLIENT_ID,
+    );
+    if (!grant) return;
+
+    const tokens = await exchangeGrant(httpClient, grant);
+    const user = await fetchTokenOwner(httpClient, tokens.accessToken);
+    await new TokenStore(device.secureStorage, user.id).save(tokens);
+    await AsyncStorage.setItem(ACTIVE_USER_KEY, JSON.stringify(user));
+    await this.openSession(user);
+  }
+
+  /** Works offline too; the refresh token then expires on the server by itself. */
+  async signOut(userId: string): Promise<void> {
+    const { device, httpClient } = this.dependencies;
+    const tokens = await new TokenStore(device.secureStorage, userId).load();
+    await this.endSession(userId, false);
+    if (tokens) revokeRefreshToken(httpClient, tokens.refreshToken).catch(() => undefined);
+  }
+
+  /** Stops background work and leaves the user signed in for the next launch. */
+  suspend(): void {
+    this.closeActiveSession?.();
+    this.closeActiveSession = null;
+    setAuthState({ status: 'restoring' });
+  }
+
+  private async openSession(user: CurrentUser): Promise<void> {
+    const database = await getUserDatabase(this.dependencies.device.sqlite, user.id);
+    const session = new UserSession(this.dependencies, user.id, database, getSelectedSiteId);
+    const updateUnsentCount = () =>
+      database
+        .read(listQueueEntries)
+        .then((entries) => setUnsentRecordCount(user, entries.length))
+        .catch(logError);
+
+    this.closeActiveSession?.();
+    const subscriptions = [
+      session.api.sessionExpired.subscribe(() => {
+        this.endSession(user.id, true).catch(logError);
+      }),
+      session.bundleSync.userFetched.subscribe((fetchedUser) => {
+        setAuthState({ status: 'signedIn', user: fetchedUser, session });
+        AsyncStorage.setItem(ACTIVE_USER_KEY, JSON.stringify(fetchedUser)).catch(logError);
+      }),
+      database.tablesChanged.subscribe((tableNames) => {
+        if (tableNames.has(getTableName(syncQueue))) void updateUnsentCount();
+      }),
+    ];
+    this.closeActiveSession = () => {
+      subscriptions.forEach((unsubscribe) => unsubscribe());
+      session.stop();
+    };
+    setAuthState({ status: 'signedIn', user, session });
+    session.start();
+  }
+
+  private async endSession(userId: string, hasExpired: boolean): Promise<void> {
+    this.closeActiveSession?.();
+    this.closeActiveSession = null;
+    dismissDialog();
+    setAuthState({ status: 'signedOut', expiredUserId: hasExpired ? userId : null });
+    await AsyncStorage.removeItem(ACTIVE_USER_KEY);
+    await new TokenStore(this.dependencies.device.secureStorage, userId).clear();
+  }
+}

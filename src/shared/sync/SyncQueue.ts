@@ -1,0 +1,151 @@
+import { getTableName } from 'drizzle-orm';
+import { createStore } from 'zustand/vanilla';
+
+import { InvalidGrantError, NetworkError } from '../api/errors';
+import {
+  listQueueEntries,
+  requeueEntries,
+  UNATTEMPTED,
+  updateQueueEntry,
+} from '../database/repositories/syncQueueRepository';
+import { type QueueEntry, type QueueState, syncQueue } from '../database/schema';
+import type { Unsubscribe } from '../device/DeviceServices';
+import type { CancelTimer } from '../utils/clock';
+import { Emitter } from '../utils/Emitter';
+import { logError } from '../utils/logError';
+import type { ConnectionMonitor } from './ConnectionMonitor';
+import { getRetryDelayMs, MAX_ATTEMPT_COUNT } from './retryPolicy';
+import { classifyFailure, isRejection } from './uploadFailure';
+import { selectUploadableEntries } from './uploadOrder';
+import { type UploadDependencies, type UploadProgress, uploadRecord } from './uploadRecord';
+
+// More than one, so that a stalled photo holds up nothing else. Critical records ignore the limit.
+const MAX_CONCURRENT_UPLOAD_COUNT = 3;
+
+export type UploadActivity = UploadProgress | { phase: 'backoff'; nextAttemptAt: number };
+
+/**
+ * Uploads the entries of the `sync_queue` table. Backoff is a timer in memory, not a stored time:
+ * a relaunch retries at once, and a change of the phone's clock delays nothing.
+ */
+export class SyncQueue {
+  /** By record id. An entry without an activity is waiting for a connection or its turn. */
+  readonly activities = createStore<Partial<Record<string, UploadActivity>>>(() => ({}));
+  readonly recordSynced = new Emitter<QueueEntry>();
+  private readonly uploadingIds = new Set<string>();
+  private readonly backoffTimers = new Map<string, CancelTimer>();
+  private unsubscribe: Unsubscribe | null = null;
+
+  constructor(
+    private readonly dependencies: UploadDependencies,
+    private readonly connection: ConnectionMonitor,
+  ) {}
+
+  start(): void {
+    this.unsubscribe = this.dependencies.database.tablesChanged.subscribe((tableNames) => {
+      if (tableNames.has(getTableName(syncQueue))) this.requestDispatch();
+    });
+    this.requestDispatch();
+  }
+
+  stop(): void {
+    this.unsubscribe?.();
+    this.unsubscribe = null;
+    this.cancelAllBackoff();
+  }
+
+  /** Retries every waiting entry now, and gives entries in `failedStates` a new set of attempts. */
+  async retryAll(failedStates: QueueState[] = ['exhausted']): Promise<void> {
+    this.cancelAllBackoff();
+    await this.dependencies.database.write((queries) => requeueEntries(queries, failedStates));
+  }
+
+  async retryRecord(recordId: string): Promise<void> {
+    this.cancelBackoff(recordId);
+    await this.dependencies.database.write((queries) =>
+      updateQueueEntry(queries, recordId, UNATTEMPTED),
+    );
+  }
+
+  private get isRunning(): boolean {
+    return this.unsubscribe !== null;
+  }
+
+  private requestDispatch(): void {
+    this.dispatch().catch(logError);
+  }
+
+  private async dispatch(): Promise<void> {
+    const entries = await this.dependencies.database.read(listQueueEntries);
+    this.connection.setHasWaitingRecords(entries.some((entry) => entry.state !== 'rejected'));
+    if (!this.isRunning || !this.connection.isOnline) return;
+
+    for (const entry of selectUploadableEntries(entries)) {
+      if (this.uploadingIds.has(entry.recordId) || this.backoffTimers.has(entry.recordId)) continue;
+      if (!entry.isCritical && this.uploadingIds.size >= MAX_CONCURRENT_UPLOAD_COUNT) return;
+      void this.attemptUpload(entry);
+    }
+  }
+
+  private async attemptUpload(entry: QueueEntry): Promise<void> {
+    const { recordId } = entry;
+    const { outageCount } = this.connection.state.getState();
+    this.uploadingIds.add(recordId);
+    try {
+      await uploadRecord(this.dependencies, entry, (progress) =>
+        this.setActivity(recordId, progress),
+      );
+      this.recordSynced.emit(entry);
+    } catch (error) {
+      // The session has ended. The entry stays as it is until its author signs in again.
+      if (error instanceof InvalidGrantError) this.stop();
+      const isOutage = error instanceof NetworkError && (await this.hadOutageSince(outageCount));
+      if (this.isRunning && !isOutage) await this.recordFailure(entry, error).catch(logError);
+    }
+    this.uploadingIds.delete(recordId);
+    if (!this.backoffTimers.has(recordId)) this.setActivity(recordId, undefined);
+    this.requestDispatch();
+  }
+
+  private async hadOutageSince(outageCount: number): Promise<boolean> {
+    await this.connection.probe();
+    return this.connection.state.getState().outageCount !== outageCount;
+  }
+
+  private async recordFailure({ recordId, ...entry }: QueueEntry, error: unknown): Promise<void> {
+    const failure = classifyFailure(error, this.activities.getState()[recordId]?.phase === 'photo');
+    const attemptCount = entry.attemptCount + 1;
+    let state: QueueState = attemptCount < MAX_ATTEMPT_COUNT ? 'queued' : 'exhausted';
+    if (isRejection(failure)) state = 'rejected';
+
+    // Started first, so that a write that fails on a full disk does not cause a busy loop.
+    this.startBackoff(recordId, getRetryDelayMs(attemptCount));
+    await this.dependencies.database.write((queries) =>
+      updateQueueEntry(queries, recordId, { state, attemptCount, failure }),
+    );
+    if (state !== 'queued') this.cancelBackoff(recordId);
+  }
+
+  private startBackoff(recordId: string, delayMs: number): void {
+    const { clock } = this.dependencies;
+    const cancelTimer = clock.startTimer(() => {
+      this.cancelBackoff(recordId);
+      this.requestDispatch();
+    }, delayMs);
+    this.backoffTimers.set(recordId, cancelTimer);
+    this.setActivity(recordId, { phase: 'backoff', nextAttemptAt: clock.getTime() + delayMs });
+  }
+
+  private cancelBackoff(recordId: string): void {
+    this.backoffTimers.get(recordId)?.();
+    if (this.backoffTimers.delete(recordId)) this.setActivity(recordId, undefined);
+  }
+
+  private cancelAllBackoff(): void {
+    [...this.backoffTimers.keys()].forEach((recordId) => this.cancelBackoff(recordId));
+  }
+
+  private setActivity(recordId: string, activity: UploadActivity | undefined): void {
+    this.activities.setState({ [recordId]: activity });
+  }
+}

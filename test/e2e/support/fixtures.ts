@@ -1,0 +1,29 @@
+import { test as base, expect } from '@playwright/test';
+
+import { Phone } from './Phone';
+import { createTestSite, type TestSite } from './server';
+
+interface Fixtures {
+  site: TestSite;
+  phone: Phone;
+  /** A phone with storage and a connection of its own. */
+  secondPhone: Phone;
+}
+
+export const test = base.extend<Fixtures>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern
+  site: async ({}, provide) => provide(await createTestSite()),
+  phone: async ({ page }, provide) => {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', (error) => uncaughtErrors.push(error));
+    await provide(new Phone(page));
+    expect(uncaughtErrors).toEqual([]);
+  },
+  secondPhone: async ({ browser, viewport }, provide) => {
+    const context = await browser.newContext({ viewport });
+    await provide(new Phone(await context.newPage()));
+    await context.close();
+  },
+});
+
+export { expect };
