@@ -109,6 +109,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     color: colors.text,
     textAlignVertical: 'top',
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
   suggestion: {

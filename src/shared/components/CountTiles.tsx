@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { useTextLayout } from '../hooks/useTextLayout';
 import { colors, radius, shadows, spacing, type Tone, tones } from '../theme';
 import { Text } from './Text';
+
+const MIN_TILE_WIDTH = 88;
 
 interface CountTile {
   label: string;
@@ -12,11 +13,12 @@ interface CountTile {
 }
 
 export function CountTiles({ tiles }: { tiles: CountTile[] }) {
-  const { isStacked } = useTextLayout();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsOneLine = (width - 2 * spacing.lg) / tiles.length >= MIN_TILE_WIDTH * fontScale;
   return (
     <View style={styles.row}>
       {tiles.map(({ label, count, tone }) => (
-        <View key={label} accessible style={[styles.tile, isStacked && styles.stackedTile]}>
+        <View key={label} accessible style={[styles.tile, !fitsOneLine && styles.wrappedTile]}>
           <Text variant="heading" color={tones[count ? tone : 'neutral'].text}>
             {count ?? '–'}
           </Text>
@@ -31,11 +33,13 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    minWidth: '20%',
-    padding: spacing.md,
+    flexBasis: 0,
+    paddingVertical: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radius.card,
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  stackedTile: { maxWidth: '100%', minWidth: '40%' },
+  wrappedTile: { flexBasis: 'auto', maxWidth: '100%', minWidth: '40%' },
 });

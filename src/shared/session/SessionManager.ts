@@ -113,6 +113,7 @@ export class SessionManager {
     ];
     this.closeActiveSession = () => {
       subscriptions.forEach((unsubscribe) => unsubscribe());
+      dismissDialog();
       session.stop();
     };
     setAuthState({ status: 'signedIn', user, session });
@@ -122,7 +123,6 @@ export class SessionManager {
   private async endSession(userId: string, hasExpired: boolean): Promise<void> {
     this.closeActiveSession?.();
     this.closeActiveSession = null;
-    dismissDialog();
     setAuthState({ status: 'signedOut', expiredUserId: hasExpired ? userId : null });
     await AsyncStorage.removeItem(ACTIVE_USER_KEY);
     await new TokenStore(this.dependencies.device.secureStorage, userId).clear();

@@ -2,6 +2,7 @@ import { getTableName } from 'drizzle-orm';
 import { createStore } from 'zustand/vanilla';
 
 import { InvalidGrantError, NetworkError } from '../api/errors';
+import { listRecordIdsWithPendingPhotos } from '../database/repositories/photoRepository';
 import {
   listQueueEntries,
   requeueEntries,
@@ -19,8 +20,11 @@ import { classifyFailure, isRejection } from './uploadFailure';
 import { selectUploadableEntries } from './uploadOrder';
 import { type UploadDependencies, type UploadProgress, uploadRecord } from './uploadRecord';
 
-// More than one, so that a stalled photo holds up nothing else. Critical records ignore the limit.
-const MAX_CONCURRENT_UPLOAD_COUNT = 3;
+// Records with photos to upload have a pool of their own, so that stalled photos cannot hold up the
+// rest. Critical records start whether or not their pool is full.
+const UPLOAD_POOL_SIZE = 3;
+
+type UploadPool = 'withPhotos' | 'withoutPhotos';
 
 export type UploadActivity = UploadProgress | { phase: 'backoff'; nextAttemptAt: number };
 
@@ -32,7 +36,7 @@ export class SyncQueue {
   /** By record id. An entry without an activity is waiting for a connection or its turn. */
   readonly activities = createStore<Partial<Record<string, UploadActivity>>>(() => ({}));
   readonly recordSynced = new Emitter<QueueEntry>();
-  private readonly uploadingIds = new Set<string>();
+  private readonly runningUploads = new Map<string, UploadPool>();
   private readonly backoffTimers = new Map<string, CancelTimer>();
   private unsubscribe: Unsubscribe | null = null;
 
@@ -76,21 +80,26 @@ export class SyncQueue {
   }
 
   private async dispatch(): Promise<void> {
-    const entries = await this.dependencies.database.read(listQueueEntries);
+    const { entries, idsWithPhotos } = await this.dependencies.database.read(async (queries) => ({
+      entries: await listQueueEntries(queries),
+      idsWithPhotos: await listRecordIdsWithPendingPhotos(queries),
+    }));
     this.connection.setHasWaitingRecords(entries.some((entry) => entry.state !== 'rejected'));
     if (!this.isRunning || !this.connection.isOnline) return;
 
     for (const entry of selectUploadableEntries(entries)) {
-      if (this.uploadingIds.has(entry.recordId) || this.backoffTimers.has(entry.recordId)) continue;
-      if (!entry.isCritical && this.uploadingIds.size >= MAX_CONCURRENT_UPLOAD_COUNT) return;
-      void this.attemptUpload(entry);
+      const { recordId } = entry;
+      if (this.runningUploads.has(recordId) || this.backoffTimers.has(recordId)) continue;
+      const pool = idsWithPhotos.has(recordId) ? 'withPhotos' : 'withoutPhotos';
+      const poolCount = [...this.runningUploads.values()].filter((other) => other === pool).length;
+      if (entry.isCritical || poolCount < UPLOAD_POOL_SIZE) void this.attemptUpload(entry, pool);
     }
   }
 
-  private async attemptUpload(entry: QueueEntry): Promise<void> {
+  private async attemptUpload(entry: QueueEntry, pool: UploadPool): Promise<void> {
     const { recordId } = entry;
     const { outageCount } = this.connection.state.getState();
-    this.uploadingIds.add(recordId);
+    this.runningUploads.set(recordId, pool);
     try {
       await uploadRecord(this.dependencies, entry, (progress) =>
         this.setActivity(recordId, progress),
@@ -102,7 +111,7 @@ export class SyncQueue {
       const isOutage = error instanceof NetworkError && (await this.hadOutageSince(outageCount));
       if (this.isRunning && !isOutage) await this.recordFailure(entry, error).catch(logError);
     }
-    this.uploadingIds.delete(recordId);
+    this.runningUploads.delete(recordId);
     if (!this.backoffTimers.has(recordId)) this.setActivity(recordId, undefined);
     this.requestDispatch();
   }

@@ -1,4 +1,4 @@
-import { and, eq, inArray, isNotNull, lt, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, lt, sql } from 'drizzle-orm';
 
 import type { Queries } from '../Database';
 import { type PhotoRow, photos } from '../schema';
@@ -26,6 +26,14 @@ export function listRecordPhotos(queries: Queries, recordId: string): Promise<Ph
 
 export function getFieldPhotoIds(recordPhotos: PhotoRow[], fieldKey: string): string[] {
   return recordPhotos.filter((photo) => photo.fieldKey === fieldKey).map((photo) => photo.id);
+}
+
+export async function listRecordIdsWithPendingPhotos(queries: Queries): Promise<Set<string>> {
+  const rows = await queries
+    .select({ recordId: photos.recordId })
+    .from(photos)
+    .where(isNull(photos.remoteKey));
+  return new Set(rows.map((row) => row.recordId));
 }
 
 export function listStoredPhotosSyncedBefore(queries: Queries, time: string): Promise<PhotoRow[]> {
