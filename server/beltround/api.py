@@ -11,6 +11,7 @@ from beltround.alerts.router import router as alerts_router
 from beltround.core.health import router as health_router
 from beltround.core.problems import PROBLEM_MEDIA_TYPE, Problem
 from beltround.events.router import router as events_router
+from beltround.idlers.router import router as idlers_router
 from beltround.inspections.router import router as inspections_router
 from beltround.photos.router import router as photos_router
 from beltround.sync.router import router as sync_router
@@ -26,6 +27,7 @@ api_router = APIRouter(
     generate_unique_id_function=lambda route: to_camel(route.name),
 )
 api_router.include_router(inspections_router)
+api_router.include_router(idlers_router)
 api_router.include_router(photos_router)
 api_router.include_router(sync_router)
 api_router.include_router(events_router)

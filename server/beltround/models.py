@@ -4,6 +4,8 @@ import beltround.accounts.models
 import beltround.accounts.oauth.models
 import beltround.alerts.models
 import beltround.events.models
+import beltround.idlers.log_models
+import beltround.idlers.models
 import beltround.inspection_templates.models
 import beltround.inspections.models
 import beltround.photos.models

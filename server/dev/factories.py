@@ -10,8 +10,10 @@ from beltround.inspection_templates.service import create_template, publish_vers
 from beltround.sites.models import ConveyorModel, SiteModel
 from dev.checklists import Checklist
 
+DEFAULT_TIMEZONE = "Australia/Perth"
 
-def add_site(session: Session, name: str, timezone: str = "Australia/Perth") -> SiteModel:
+
+def add_site(session: Session, name: str, timezone: str = DEFAULT_TIMEZONE) -> SiteModel:
     site = SiteModel(name=name, timezone=timezone)
     session.add(site)
     session.flush()

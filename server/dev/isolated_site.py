@@ -13,6 +13,7 @@ from beltround.core.schemas import Id, Schema
 from beltround.sites.service import create_conveyor
 from dev.checklists import Checklist
 from dev.factories import add_site, add_template, add_user
+from dev.isolated_idlers import add_test_idlers
 
 USER_DEFINITIONS = {
     "technician": ("Test Technician", Role.TECHNICIAN),
@@ -44,12 +45,16 @@ class IsolatedSite(Schema):
     site_name: str
     conveyor_id: Id
     template_id: Id
+    roller_ids: dict[str, Id]
+    """By keys such as "C-0001 centre"."""
     users: dict[str, IsolatedUser]
     recipients: list[IsolatedRecipient]
     """The entered recipients. The two planners are alerted as well."""
 
 
-def create_isolated_site(session: Session, checklist: Checklist) -> IsolatedSite:
+def create_isolated_site(
+    session: Session, checklist: Checklist, extra_station_count: int = 0
+) -> IsolatedSite:
     site = add_site(session, "Test Site")
     conveyor = create_conveyor(session, site.id, "CV-101", "Primary crusher discharge")
     template = add_template(session, conveyor, checklist)
@@ -74,6 +79,7 @@ def create_isolated_site(session: Session, checklist: Checklist) -> IsolatedSite
         site_name=site.name,
         conveyor_id=conveyor.id,
         template_id=template.id,
+        roller_ids=add_test_idlers(session, site, conveyor, extra_station_count),
         users=users,
         recipients=recipients,
     )

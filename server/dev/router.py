@@ -1,8 +1,9 @@
 """Unauthenticated routes for development and end-to-end tests."""
 
-from typing import Literal
+from typing import Annotated, Literal
 
 from fastapi import APIRouter
+from pydantic import Field
 from sqlalchemy.orm import Session
 
 from beltround.core.dependencies import DatabaseDep, SettingsDep
@@ -19,6 +20,7 @@ router = APIRouter(prefix="/dev")
 
 class IsolatedSiteOptions(Schema):
     template: Literal["daily", "weekly"] = "daily"
+    extra_station_count: Annotated[int, Field(ge=0, le=200_000)] = 0
 
 
 @router.get("/messages")
@@ -30,9 +32,10 @@ def list_messages(settings: SettingsDep) -> list[RecordedMessage]:
 def create_test_site(
     database: DatabaseDep, options: IsolatedSiteOptions | None = None
 ) -> IsolatedSite:
-    checklist = checklists.WEEKLY if options and options.template == "weekly" else checklists.DAILY
+    options = options or IsolatedSiteOptions()
+    checklist = checklists.WEEKLY if options.template == "weekly" else checklists.DAILY
     with database.sessions.begin() as session:
-        return create_isolated_site(session, checklist)
+        return create_isolated_site(session, checklist, options.extra_station_count)
 
 
 @router.post("/templates/{template_id}/retire", status_code=204)

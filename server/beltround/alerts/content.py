@@ -4,7 +4,8 @@ from dataclasses import dataclass
 
 from beltround.alerts.email import Email
 from beltround.core.dates import format_day_and_time
-from beltround.events.schemas import Event
+from beltround.events.schemas import Event, EventStation
+from beltround.idlers.labels import format_chainage, format_slot
 from beltround.sites.models import SiteModel
 from beltround.web.rendering import render_template
 
@@ -19,7 +20,8 @@ class AlertContent:
 
 def build_alert_content(event: Event, site: SiteModel, public_url: str) -> AlertContent:
     event_url = f"{public_url}/portal/events/{event.id}"
-    location = f"{event.conveyor_code}, {site.name}"
+    station = [_describe_station(event.station)] if event.station else []
+    location = ", ".join([event.conveyor_code, *station, site.name])
     title = _shorten_title(event.title)
     context = {
         "event": event,
@@ -40,6 +42,10 @@ def build_alert_content(event: Event, site: SiteModel, public_url: str) -> Alert
 
 def _list_details(event: Event, site: SiteModel) -> list[tuple[str, str]]:
     details = [("Site", site.name), ("Conveyor", f"{event.conveyor_code} · {event.conveyor_name}")]
+    if event.station:
+        details.append(("Station", _describe_station(event.station)))
+    if fault := event.fault:
+        details.append(("Roller", f"{format_slot(fault.slot)} · {fault.part_number}"))
     if inspection := event.inspection:
         details += [
             ("Inspection", inspection.template_name),
@@ -51,6 +57,11 @@ def _list_details(event: Event, site: SiteModel) -> list[tuple[str, str]]:
     logged_at = format_day_and_time(event.logged_at, site.timezone)
     details.append(("Logged by", f"{event.logged_by_name} · {logged_at} site time"))
     return details
+
+
+def _describe_station(station: EventStation) -> str:
+    """Name the position too, because a carry and a return station may share a code."""
+    return f"{station.code} ({station.position}) at {format_chainage(station.chainage)}"
 
 
 def _shorten_title(title: str) -> str:

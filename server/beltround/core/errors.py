@@ -26,6 +26,8 @@ class ErrorCode(StrEnum):
     TEMPLATE_RETIRED = auto()
     INVALID_PHOTO = auto()
     PHOTO_MISSING = auto()
+    DATE_BEFORE_INSTALL = auto()
+    DATE_IN_FUTURE = auto()
     INTERNAL_ERROR = auto()
     UNAVAILABLE = auto()
 
@@ -50,6 +52,8 @@ ERROR_CATALOGUE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.TEMPLATE_RETIRED: (422, "This template was retired."),
     ErrorCode.INVALID_PHOTO: (422, "This file is damaged, or is not a JPEG or PNG photo."),
     ErrorCode.PHOTO_MISSING: (422, "Some photos have not reached the server yet."),
+    ErrorCode.DATE_BEFORE_INSTALL: (422, "Date is before install date"),
+    ErrorCode.DATE_IN_FUTURE: (422, "Date is in the future"),
     ErrorCode.INTERNAL_ERROR: (500, "Something went wrong on the server. Try again shortly."),
     ErrorCode.UNAVAILABLE: (503, "The server is not available right now. Try again shortly."),
 }

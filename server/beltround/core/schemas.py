@@ -10,6 +10,7 @@ from pydantic import (
     ConfigDict,
     Field,
     PlainSerializer,
+    StringConstraints,
     WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
@@ -58,6 +59,11 @@ Id = Annotated[
 STORABLE_TEXT = AfterValidator(_validate_storable_text)
 
 Comment = Annotated[str, Field(max_length=MAX_COMMENT_LENGTH), STORABLE_TEXT]
+Note = Annotated[
+    str,
+    StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_COMMENT_LENGTH),
+    STORABLE_TEXT,
+]
 Timestamp = Annotated[AwareDatetime, AfterValidator(_normalize_timestamp)]
 Latitude = Annotated[float, Field(ge=-90, le=90, allow_inf_nan=False)]
 Longitude = Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]

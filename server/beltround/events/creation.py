@@ -38,6 +38,7 @@ class Finding:
     title: str
     comment: str | None
     photo_ids: Sequence[UUID]
+    station_id: int | None = None
     question_id: str | None = None
     question_text: str | None = None
     choice_label: str | None = None

@@ -51,6 +51,7 @@ class EventModel(Base):
     title: Mapped[str]
     comment: Mapped[str | None]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
+    station_id: Mapped[int | None] = mapped_column(ForeignKey("idler_stations.id"))
     # These three are null unless the source is an inspection answer.
     question_id: Mapped[str | None]
     question_text: Mapped[str | None]

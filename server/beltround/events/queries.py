@@ -8,7 +8,16 @@ from sqlalchemy.orm import Session, aliased
 from beltround.accounts.models import UserModel
 from beltround.alerts.models import AlertDeliveryModel, DeliveryStatus
 from beltround.events.models import EventModel, EventPriority, EventSourceType
-from beltround.events.schemas import AlertState, Event, EventAlert, EventInspection
+from beltround.events.schemas import (
+    AlertState,
+    Event,
+    EventAlert,
+    EventFault,
+    EventInspection,
+    EventStation,
+)
+from beltround.idlers.log_models import FaultModel
+from beltround.idlers.models import IdlerStationModel, RollerModel
 from beltround.inspection_templates.models import TemplateVersionModel
 from beltround.inspections.models import InspectionModel
 from beltround.sites.models import ConveyorModel
@@ -34,6 +43,9 @@ def select_events() -> Select[*tuple[Any, ...]]:
         EventModel.source_type == EventSourceType.INSPECTION_ANSWER,
         EventModel.source_id == InspectionModel.id,
     )
+    is_source_fault = and_(
+        EventModel.source_type == EventSourceType.FAULT, EventModel.source_id == FaultModel.id
+    )
     return (
         select(
             *EventModel.__table__.columns,
@@ -44,6 +56,15 @@ def select_events() -> Select[*tuple[Any, ...]]:
             acknowledger.name.label("acknowledged_by_name"),
             closer.name.label("closed_by_name"),
             TemplateVersionModel.name.label("template_name"),
+            IdlerStationModel.code,
+            IdlerStationModel.chainage,
+            IdlerStationModel.position,
+            RollerModel.slot,
+            FaultModel.roller_id,
+            FaultModel.part_number,
+            FaultModel.type,
+            FaultModel.severity,
+            FaultModel.resolved_at.is_(None).label("is_open"),
         )
         .join_from(EventModel, ConveyorModel)
         .join(author, author.id == EventModel.logged_by_id)
@@ -51,6 +72,9 @@ def select_events() -> Select[*tuple[Any, ...]]:
         .outerjoin(closer, closer.id == EventModel.closed_by_id)
         .outerjoin(InspectionModel, is_source_inspection)
         .outerjoin_from(InspectionModel, TemplateVersionModel)
+        .outerjoin_from(EventModel, IdlerStationModel)
+        .outerjoin_from(EventModel, FaultModel, is_source_fault)
+        .outerjoin_from(FaultModel, RollerModel)
         .join_from(EventModel, deliveries, true())
     )
 
@@ -58,10 +82,15 @@ def select_events() -> Select[*tuple[Any, ...]]:
 def build_event(row: EventRow) -> Event:
     values = row._asdict()
     alert = EventAlert.model_validate(values | {"state": _get_alert_state(row)})
-    inspection = None
+    station = inspection = fault = None
+    if row.station_id is not None:
+        station = EventStation.model_validate(values | {"id": row.station_id})
     if row.source_type is EventSourceType.INSPECTION_ANSWER:
         inspection = EventInspection.model_validate(values | {"id": row.source_id})
-    return Event.model_validate(values | {"alert": alert, "inspection": inspection})
+    else:
+        fault = EventFault.model_validate(values | {"id": row.source_id})
+    parts = {"alert": alert, "station": station, "inspection": inspection, "fault": fault}
+    return Event.model_validate(values | parts)
 
 
 def load_event(session: Session, event_id: int) -> Event:

@@ -1,13 +1,12 @@
 from datetime import datetime
 from enum import StrEnum, auto
-from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
-
 from beltround.core.pagination import Page
-from beltround.core.schemas import MAX_COMMENT_LENGTH, STORABLE_TEXT, Id, Schema
+from beltround.core.schemas import Id, Note, Schema
 from beltround.events.models import EventPriority, EventSourceType, EventStatus
+from beltround.idlers.log_models import FaultSeverity, FaultType
+from beltround.idlers.models import RollerSlot, StationPosition
 
 
 class AlertState(StrEnum):
@@ -34,6 +33,24 @@ class EventInspection(Schema):
     choice_label: str
 
 
+class EventStation(Schema):
+    id: Id
+    code: str
+    chainage: float
+    position: StationPosition
+
+
+class EventFault(Schema):
+    id: UUID
+    roller_id: Id
+    slot: RollerSlot
+    part_number: str
+    type: FaultType
+    severity: FaultSeverity
+    is_open: bool
+    """The roller stays faulty while this is true, even after the event is closed."""
+
+
 class Event(Schema):
     id: Id
     site_id: Id
@@ -50,7 +67,9 @@ class Event(Schema):
     conveyor_id: Id
     conveyor_code: str
     conveyor_name: str
+    station: EventStation | None
     inspection: EventInspection | None
+    fault: EventFault | None
     comment: str | None
     photo_ids: list[UUID]
     lat: float | None
@@ -77,8 +96,4 @@ class EventCounts(Schema):
 
 
 class EventClose(Schema):
-    note: Annotated[
-        str,
-        StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_COMMENT_LENGTH),
-        STORABLE_TEXT,
-    ]
+    note: Note

@@ -1,4 +1,5 @@
 from collections.abc import Collection
+from datetime import UTC, datetime
 
 from sqlalchemy import ColumnElement, func, or_, select
 from sqlalchemy.orm import Session
@@ -73,7 +74,7 @@ def acknowledge_event(session: Session, user: AuthenticatedUser, event_id: int) 
 
 
 def close_event(session: Session, user: AuthenticatedUser, event_id: int, note: str) -> Event:
-    mark_closed(session, _lock_event(session, user, event_id), user.id, note)
+    mark_closed(session, _lock_event(session, user, event_id), user.id, note, datetime.now(UTC))
     return load_event(session, event_id)
 
 

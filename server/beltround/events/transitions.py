@@ -1,12 +1,15 @@
 """Status transitions. Callers lock the event's row first, so that the first actor wins."""
 
+from collections.abc import Collection
 from datetime import UTC, datetime
+from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.models import UserModel
 from beltround.core.errors import ApiError, ErrorCode
-from beltround.events.models import EventModel, EventStatus
+from beltround.events.models import EventModel, EventSourceType, EventStatus
 from beltround.live.changes import Entity, publish_change
 
 
@@ -22,14 +25,35 @@ def mark_acknowledged(session: Session, event: EventModel, user_id: int) -> None
     publish_event_change(session, event)
 
 
-def mark_closed(session: Session, event: EventModel, user_id: int, note: str) -> None:
+def mark_closed(
+    session: Session, event: EventModel, user_id: int, note: str, closed_at: datetime
+) -> None:
     if event.status is EventStatus.CLOSED:
         return
     event.status = EventStatus.CLOSED
-    event.closed_at = datetime.now(UTC)
+    event.closed_at = closed_at
     event.closed_by_id = user_id
     event.closed_note = note
     publish_event_change(session, event)
+
+
+def close_fault_events(
+    session: Session, fault_ids: Collection[UUID], user_id: int, note: str, closed_at: datetime
+) -> list[int]:
+    """Lock and close the faults' events. Return the ids of those that were not closed before."""
+    events = session.scalars(
+        select(EventModel)
+        .where(
+            EventModel.source_type == EventSourceType.FAULT,
+            EventModel.source_id.in_(fault_ids),
+            EventModel.status != EventStatus.CLOSED,
+        )
+        .order_by(EventModel.id)
+        .with_for_update()
+    ).all()
+    for event in events:
+        mark_closed(session, event, user_id, note, closed_at)
+    return [event.id for event in events]
 
 
 def publish_event_change(session: Session, event: EventModel) -> None:

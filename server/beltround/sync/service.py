@@ -1,46 +1,104 @@
-from sqlalchemy import select
+from datetime import UTC, datetime, timedelta
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from pydantic_core import to_json
+from sqlalchemy import BigInteger, ColumnElement, Text, cast, func, select, union
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
+from beltround.core.schemas import Schema
+from beltround.idlers.log_models import FaultModel, RollerLogModel
+from beltround.idlers.logs import FAULT_CLEARANCES, FAULTS, REPLACEMENTS
+from beltround.idlers.schemas import IdlerStation, Part, Roller
 from beltround.inspection_templates.models import TemplateModel, TemplateVersionModel
 from beltround.inspection_templates.schemas import Template
 from beltround.inspection_templates.service import QUESTIONS_JSON, parse_questions
-from beltround.sites.models import ConveyorModel
 from beltround.sites.schemas import Conveyor
 from beltround.sites.service import get_site
-from beltround.sync.schemas import SiteBundle
+from beltround.sync.row_sets import RowSet, build_row_sets
+from beltround.sync.schemas import DeletedIds
+
+RECENT_LOG_AGE = timedelta(days=180)
+# For each kind of log. It bounds the size of a full bundle, whatever the site's history.
+MAX_RECENT_LOG_COUNT = 1000
+
+_FLAT_SCHEMAS: dict[str, type[Schema]] = {
+    "conveyors": Conveyor,
+    "stations": IdlerStation,
+    "rollers": Roller,
+    "catalogue": Part,
+}
 
 
-def get_site_bundle(session: Session, user: AuthenticatedUser, site_id: int) -> SiteBundle:
-    """`session` must read one snapshot, so that the rows match the revision."""
+def render_site_bundle(
+    session: Session, user: AuthenticatedUser, site_id: int, since_revision: int
+) -> bytes:
+    """Return a `SiteBundle` as JSON. `session` must read one snapshot, to match the revision."""
     site = get_site(session, user, site_id)
-    return SiteBundle(
-        revision=site.revision,
-        conveyors=_list_conveyors(session, site_id),
-        templates=_list_templates(session, site_id),
+    # A phone can be ahead only of a database that was restored from a backup.
+    if since_revision > site.revision:
+        since_revision = 0
+    row_sets = build_row_sets(site_id, since_revision)
+
+    def match_logs(model: type[RollerLogModel]) -> ColumnElement[bool]:
+        if since_revision == 0:
+            return _match_recent_logs(model, site_id)
+        return (model.site_id == site_id) & (model.revision > since_revision)
+
+    values = {
+        "revision": site.revision,
+        "isFull": since_revision == 0,
+        "templates": _list_templates(session, row_sets["templates"]),
+        "faults": FAULTS.list_logs(session, match_logs(FAULTS.model)),
+        "faultClearances": FAULT_CLEARANCES.list_logs(session, match_logs(FAULT_CLEARANCES.model)),
+        "replacements": REPLACEMENTS.list_logs(session, match_logs(REPLACEMENTS.model)),
+        "deletedIds": DeletedIds.model_validate(
+            {name: _list_deleted_ids(session, row_set) for name, row_set in row_sets.items()}
+        ),
+    }
+    members = {name: to_json(value) for name, value in values.items()} | {
+        name: _render_rows(session, row_sets[name], schema)
+        for name, schema in _FLAT_SCHEMAS.items()
+    }
+    return b"{%b}" % b",".join(b'"%b":%b' % (name.encode(), json) for name, json in members.items())
+
+
+def _render_rows(session: Session, row_set: RowSet, schema: type[Schema]) -> bytes:
+    """Have PostgreSQL write the JSON array: a Python object per roller is several times slower."""
+    columns = []
+    for name in schema.model_fields:
+        column = row_set.model.__table__.columns[name]
+        is_id = isinstance(column.type, BigInteger)
+        columns.append((cast(column, Text) if is_id else column).label(to_camel(name)))
+    # In id order, consecutive rows differ little, which gzip rewards.
+    rows = row_set.select_current_rows(*columns).order_by(row_set.model.id).subquery()
+    json_array = func.array_to_json(func.array(select(rows.table_valued()).scalar_subquery()))
+    return session.scalars(select(cast(json_array, Text))).one().encode()
+
+
+def _list_deleted_ids(session: Session, row_set: RowSet) -> list[int]:
+    return list(session.scalars(row_set.select_deleted_ids())) if row_set.since_revision else []
+
+
+def _match_recent_logs(model: type[RollerLogModel], site_id: int) -> ColumnElement[bool]:
+    """Match the newest logs, and every open fault."""
+    site_log_ids = select(model.id).where(model.site_id == site_id).correlate(None)
+    log_ids: Any = (
+        site_log_ids.where(model.received_at > datetime.now(UTC) - RECENT_LOG_AGE)
+        .order_by(model.received_at.desc())
+        .limit(MAX_RECENT_LOG_COUNT)
     )
+    if model is FaultModel:
+        log_ids = union(log_ids, site_log_ids.where(FaultModel.resolved_at.is_(None)))
+    return model.id.in_(log_ids)
 
 
-def _list_conveyors(session: Session, site_id: int) -> list[Conveyor]:
-    conveyors = session.scalars(
-        select(ConveyorModel)
-        .where(ConveyorModel.site_id == site_id, ConveyorModel.archived_at.is_(None))
-        .order_by(ConveyorModel.code)
-    )
-    return [Conveyor.model_validate(conveyor) for conveyor in conveyors]
-
-
-def _list_templates(session: Session, site_id: int) -> list[Template]:
+def _list_templates(session: Session, row_set: RowSet) -> list[Template]:
     rows = session.execute(
-        select(TemplateModel, TemplateVersionModel.name, QUESTIONS_JSON)
-        .join(TemplateVersionModel)
-        .join(ConveyorModel, ConveyorModel.id == TemplateModel.conveyor_id)
-        .where(
-            TemplateModel.site_id == site_id,
-            TemplateModel.retired_at.is_(None),
-            TemplateVersionModel.version == TemplateModel.current_version,
-            ConveyorModel.archived_at.is_(None),
-        )
+        row_set.select_current_rows(TemplateModel, TemplateVersionModel.name, QUESTIONS_JSON)
+        .join_from(TemplateModel, TemplateVersionModel)
+        .where(TemplateVersionModel.version == TemplateModel.current_version)
         .order_by(TemplateModel.id)
     )
     return [

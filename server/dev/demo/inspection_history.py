@@ -1,25 +1,16 @@
 """Submits 18 months of inspections through the same code as a phone."""
 
 from datetime import UTC, datetime, timedelta
-from pathlib import Path
-from random import Random
-from uuid import UUID
 
-from sqlalchemy.orm import Session
-
-from beltround.accounts.access import AuthenticatedUser
 from beltround.inspection_templates.models import TemplateModel
 from beltround.inspection_templates.schemas import Outcome, Question
 from beltround.inspections.schemas import AnswerCreate, InspectionCreate
 from beltround.inspections.submission import submit_inspection
-from beltround.photos.service import upload_photo
 from dev.checklists import WEEKLY, Checklist
-from dev.demo.photos import draw_conveyor_photo
+from dev.demo.generator import HISTORY_DAYS, SITE_LATITUDE, SITE_LONGITUDE, RecordGenerator
 
-HISTORY_DAYS = 548
 PHOTO_HISTORY_DAYS = 10
 OUTCOME_WEIGHTS = {Outcome.OK: 1.0, Outcome.CORRECTIVE: 0.06, Outcome.CRITICAL: 0.003}
-SITE_LATITUDE, SITE_LONGITUDE = -22.69412, 117.79305
 # By age in days, then by section: the newest events always include both priorities.
 FIXED_OUTCOMES = {
     0: {"Belt tracking": Outcome.CORRECTIVE, "Nip guards": Outcome.CRITICAL},
@@ -28,15 +19,7 @@ FIXED_OUTCOMES = {
 }
 
 
-class InspectionHistory:
-    def __init__(
-        self, session: Session, technician: AuthenticatedUser, media_directory: Path
-    ) -> None:
-        self._session = session
-        self._technician = technician
-        self._media_directory = media_directory
-        self._random = Random(101)
-
+class InspectionHistory(RecordGenerator):
     def add_inspections(
         self, template: TemplateModel, checklist: Checklist, *, interval_days: int, offset_days: int
     ) -> None:
@@ -77,11 +60,3 @@ class InspectionHistory:
                 photo_count = 2 if is_critical else self._random.randint(0, 1)
                 answer.photo_ids = [self._upload_photo() for _ in range(photo_count)]
         return answer
-
-    def _upload_photo(self) -> UUID:
-        photo_id, file = self._generate_id(), draw_conveyor_photo(self._random)
-        upload_photo(self._session, self._technician, self._media_directory, photo_id, file)
-        return photo_id
-
-    def _generate_id(self) -> UUID:
-        return UUID(bytes=self._random.randbytes(16), version=4)

@@ -1,4 +1,4 @@
-"""The demo sites, users, conveyors, templates and recipients."""
+"""The demo sites, users, conveyors, templates, idlers and recipients."""
 
 import json
 from dataclasses import dataclass
@@ -16,8 +16,10 @@ from beltround.sites.models import SiteModel
 from beltround.sites.service import create_conveyor
 from dev.checklists import GUARDS, SHUTDOWN, WEEKLY, Checklist
 from dev.demo.event_history import add_event_history
+from dev.demo.idler_history import IdlerHistory
 from dev.demo.inspection_history import InspectionHistory
 from dev.factories import add_site, add_template, add_user
+from dev.idler_register import add_catalogue
 
 ACCOUNTS_PATH = SERVER_DIRECTORY.parent / "dev" / "accounts.json"
 
@@ -63,9 +65,13 @@ def seed_demo_data_once(session: Session, settings: Settings) -> None:
         for name, phone, email in RECIPIENTS
     )
 
-    history = InspectionHistory(session, users[Role.TECHNICIAN], settings.media_directory)
+    technician = users[Role.TECHNICIAN]
+    history = InspectionHistory(session, technician, settings.media_directory, seed=101)
+    idler_history = IdlerHistory(session, technician, settings.media_directory, seed=932)
+    add_catalogue(session, mine.id)
     for definition in CONVEYORS:
         conveyor = create_conveyor(session, mine.id, definition.code, definition.name)
+        idler_history.add_idlers(conveyor)
         for checklist in definition.checklists:
             history.add_inspections(
                 add_template(session, conveyor, checklist),

@@ -3,6 +3,7 @@ from sqlalchemy import update
 
 from beltround.events.models import EventModel
 from tests.support.environment import PUBLIC_URL
+from tests.support.idlers import log_fault
 from tests.support.records import create_event
 
 
@@ -77,3 +78,12 @@ def test_title_cannot_add_a_header(deliver_event, inbox, contacts, title):
 def test_subject_keeps_non_ascii_text(deliver_event, inbox):
     deliver_event(title="Protección dañada 🔥")
     assert inbox.messages[0]["Subject"] == "Critical: Protección dañada 🔥 (CV-101, Test Site)"
+
+
+def test_fault_alert_names_the_station_and_chainage(technician, deliver_alerts, sms_gateway, inbox):
+    log_fault(technician, severity="critical")
+    deliver_alerts()
+    expected_text = "Centre roller seized. CV-101, C-0001 (carry) at 1.2 m, Test Site."
+    assert expected_text in sms_gateway.requests[0].fields["body"]
+    assert "Station: C-0001 (carry) at 1.2 m" in get_body(inbox, "plain")
+    assert "Roller: Centre · RS-152-530-6306" in get_body(inbox, "plain")

@@ -84,6 +84,13 @@ def test_demo_data_has_events_in_every_status(demo_planner):
     assert statuses == {"open", "acknowledged", "closed"}
 
 
+def test_demo_mine_has_about_20000_rollers_with_history(demo_planner):
+    site_id = demo_planner.list_items("/events", limit=1)[0]["siteId"]
+    bundle = demo_planner.get(f"/sites/{site_id}/bundle").json()
+    assert len(bundle["rollers"]) == pytest.approx(20_000, rel=0.05)
+    assert {roller["status"] for roller in bundle["rollers"]} == {"ok", "faulty", "replaced"}
+
+
 def test_second_prepare_seeds_nothing(database_url, demo_planner):
     assert start_command(database_url, "prepare").wait() == 0
     assert len(demo_planner.get("/me").json()["sites"]) == 2

@@ -53,6 +53,8 @@ def test_event_describes_its_answer(technician, planner, site):
             "questionText": "Is the belt tracking centrally?",
             "choiceLabel": "Drifting to one side",
         },
+        "station": None,
+        "fault": None,
         "comment": "Running left",
         "photoIds": [photo_id],
         "lat": inspection["lat"],

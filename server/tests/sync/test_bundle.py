@@ -3,10 +3,7 @@ from beltround.sites.models import ConveyorModel
 from dev.checklists import GUARDS
 from tests.support.administration import archive_conveyor, change_template
 from tests.support.api import run_in_parallel
-
-
-def get_bundle(reader):
-    return reader.get(f"/sites/{reader.site.site_id}/bundle").json()
+from tests.support.idlers import get_bundle
 
 
 def test_holds_only_the_conveyors_of_the_site(technician, site, other_site):

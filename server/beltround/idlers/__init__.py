@@ -1,0 +1,1 @@
+"""The idler register, and the faults, clearances and replacements logged against it."""
