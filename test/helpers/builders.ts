@@ -65,7 +65,20 @@ export function createTemplate(overrides: Partial<Template> = {}): Template {
 }
 
 export function createBundle(overrides: Partial<SiteBundle> = {}): SiteBundle {
-  return { revision: 1, conveyors: [conveyor], templates: [createTemplate()], ...overrides };
+  return {
+    revision: 1,
+    isFull: true,
+    conveyors: [conveyor],
+    templates: [createTemplate()],
+    stations: [],
+    rollers: [],
+    catalogue: [],
+    faults: [],
+    faultClearances: [],
+    replacements: [],
+    deletedIds: { conveyors: [], templates: [], stations: [], rollers: [], catalogue: [] },
+    ...overrides,
+  };
 }
 
 export function createEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
@@ -83,6 +96,8 @@ export function createEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
     conveyorId: conveyor.id,
     conveyorCode: conveyor.code,
     conveyorName: conveyor.name,
+    station: null,
+    fault: null,
     inspection: {
       id: 'inspection-id',
       templateName: 'Daily walk',
