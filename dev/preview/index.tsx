@@ -1,4 +1,5 @@
 import '@expo/metro-runtime';
+import './phoneStyles.css';
 import './simulateFontScale';
 
 import { registerRootComponent } from 'expo';

@@ -3,6 +3,9 @@ import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-
 import { App } from '../../App';
 import { API_URL, type TestPhone } from './TestPhone';
 
+// The libraries' timers then fire only while Testing Library waits, which it does inside `act`.
+jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
+
 /** Launches the whole app on `phone`, with whatever it has stored. */
 export async function renderApp(phone: TestPhone) {
   phone.sessionManager.suspend();

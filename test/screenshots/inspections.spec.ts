@@ -71,9 +71,9 @@ defineTour('inspection', async ({ phone, fontScale, capture }) => {
   await capture('review');
   await phone.tap('Submit inspection');
   await capture('inspect-submitted');
-  await expect(phone.page.getByRole('status')).toBeHidden();
+  await phone.waitForToast();
   await phone.submitDailyWalk();
-  await expect(phone.page.getByRole('status')).toBeHidden();
+  await phone.waitForToast();
   await phone.tap('Settings');
   await capture('settings-queued');
   await callApi(`/dev/templates/${site.templateId}/retire`, { body: {} });

@@ -20,7 +20,7 @@ export function HeaderButton({ icon, label, count = 0, onPress }: HeaderButtonPr
       onPress={() => onPress()}
       style={[styles.button, count > 0 && styles.withCount]}
     >
-      <Icon name={icon} color={colors.onPrimary} />
+      <Icon name={icon} isFixedSize color={colors.onPrimary} />
       {count > 0 && (
         <Text variant="row" color={colors.onPrimary}>
           {count}

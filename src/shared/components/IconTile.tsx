@@ -22,7 +22,7 @@ export function IconTile({ icon, tone, size = 44, isRound = false }: IconTilePro
         backgroundColor: tones[tone].background,
       }}
     >
-      <Icon name={icon} size={size / 2} color={tones[tone].text} />
+      <Icon name={icon} size={size / 2} isFixedSize color={tones[tone].text} />
     </View>
   );
 }

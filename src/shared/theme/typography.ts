@@ -36,4 +36,5 @@ export const maxFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.5,
   heading: 2.1,
   subheading: 2.5,
+  title: 2.8,
 };

@@ -88,6 +88,12 @@ export class Phone {
     await this.tap('Submit inspection');
   }
 
+  /** Waits until a toast has come and gone. */
+  async waitForToast() {
+    await expect(this.page.getByRole('status')).toBeVisible();
+    await expect(this.page.getByRole('status')).toBeHidden();
+  }
+
   /** Resolves to the text of the system sheet that `action` opens. */
   async readSystemSheet(action: () => Promise<unknown>): Promise<string> {
     const messagePromise = this.page.waitForEvent('dialog').then(async (dialog) => {

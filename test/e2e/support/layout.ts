@@ -26,7 +26,7 @@ export function findClippedTexts(page: Page): Promise<string[]> {
       return false;
     }
 
-    return [...document.querySelectorAll<HTMLElement>('[dir=auto]:not(input, textarea)')]
+    return [...document.querySelectorAll<HTMLElement>('[dir=auto]:not(input)')]
       .filter((element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'))
       .filter(isClipped)
       .map((element) => element.innerText);

@@ -7,13 +7,13 @@ export interface Account {
   password: string;
 }
 
-type UserKey = 'technician' | 'secondTechnician' | 'planner' | 'secondPlanner';
+type UserKey = 'technician' | 'secondTechnician' | 'planner' | 'secondPlanner' | 'admin';
 
 export interface TestSite {
   siteId: string;
   conveyorId: string;
   templateId: string;
-  users: Record<UserKey, Account & { id: string; name: string }>;
+  users: Record<UserKey, Account & { id: string; name: string; phone: string }>;
   recipients: { name: string; phone: string; email: string }[];
 }
 

@@ -87,7 +87,7 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
         label={t('noteLabel')}
         placeholder={t('notePlaceholder')}
         value={text}
-        error={hasTriedBlank && note === '' ? t('noteRequired') : undefined}
+        error={hasTriedBlank && note === '' && !isClosed ? t('noteRequired') : undefined}
         onChangeText={setText}
       />
     </Screen>
