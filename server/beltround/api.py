@@ -7,13 +7,17 @@ from fastapi.openapi.utils import get_openapi
 from pydantic.alias_generators import to_camel
 
 from beltround.accounts.router import router as accounts_router
+from beltround.accounts.users.router import router as users_router
 from beltround.alerts.router import router as alerts_router
 from beltround.core.health import router as health_router
 from beltround.core.problems import PROBLEM_MEDIA_TYPE, Problem
+from beltround.events.portal_router import router as portal_events_router
 from beltround.events.router import router as events_router
 from beltround.idlers.router import router as idlers_router
+from beltround.inspection_templates.router import router as templates_router
 from beltround.inspections.router import router as inspections_router
 from beltround.photos.router import router as photos_router
+from beltround.sites.router import router as sites_router
 from beltround.sync.router import router as sync_router
 
 ERROR_STATUS_RANGES = {"4XX": "The request was refused", "5XX": "The server failed; retry later"}
@@ -34,6 +38,10 @@ api_router.include_router(events_router)
 api_router.include_router(accounts_router)
 api_router.include_router(alerts_router)
 api_router.include_router(health_router)
+api_router.include_router(sites_router)
+api_router.include_router(templates_router)
+api_router.include_router(users_router)
+api_router.include_router(portal_events_router)
 
 
 def build_openapi_document() -> dict[str, Any]:

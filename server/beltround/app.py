@@ -8,6 +8,7 @@ from fastapi.middleware.gzip import GZipMiddleware
 
 from beltround.accounts.oauth.clients import OAuthConfig, build_oauth_config
 from beltround.accounts.oauth.router import router as oauth_router
+from beltround.accounts.password_links.router import router as password_router
 from beltround.alerts.queue import AlertQueue
 from beltround.api import api_router
 from beltround.core.body_limit import BodyLimitMiddleware
@@ -19,6 +20,7 @@ from beltround.live.hub import ChangeHub
 from beltround.live.router import router as live_router
 from beltround.photos.router import UPLOAD_BODY_LIMIT
 from beltround.web.assets import mount_assets
+from beltround.web.portal import mount_portal
 
 
 def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> FastAPI:
@@ -46,8 +48,10 @@ def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> F
 
     app.include_router(api_router)
     app.include_router(oauth_router)
+    app.include_router(password_router)
     app.include_router(live_router)
     mount_assets(app)
+    mount_portal(app, settings.portal_directory)
     return app
 
 

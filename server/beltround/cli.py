@@ -5,6 +5,7 @@ import json
 import typer
 import uvicorn
 
+from beltround.accounts.commands import commands as account_commands
 from beltround.alerts.messenger import create_messenger
 from beltround.api import build_openapi_document
 from beltround.core.database import Database
@@ -15,6 +16,7 @@ from beltround.worker import create_worker
 MAX_WEBSOCKET_MESSAGE_BYTES = 16 * 1024
 
 cli = typer.Typer(no_args_is_help=True, add_completion=False, pretty_exceptions_enable=False)
+cli.add_typer(account_commands)
 
 
 @cli.command("migrate")

@@ -2,6 +2,7 @@
 
 import beltround.accounts.models
 import beltround.accounts.oauth.models
+import beltround.accounts.password_links.models
 import beltround.alerts.models
 import beltround.events.models
 import beltround.idlers.log_models

@@ -93,3 +93,8 @@ def admin(client, site):
 @pytest.fixture
 def other_planner(client, other_site):
     return sign_in_as(client, other_site, "planner")
+
+
+@pytest.fixture
+def other_admin(client, other_site):
+    return sign_in_as(client, other_site, "admin")

@@ -11,7 +11,7 @@ def get_current_user(session: Session, user: AuthenticatedUser) -> CurrentUser:
     account = session.get_one(UserModel, user.id)
     sites = session.scalars(
         select(SiteModel)
-        .where(user.restrict_to_sites(SiteModel.id))
+        .where(user.restrict_to_sites(SiteModel.id), SiteModel.archived_at.is_(None))
         .order_by(SiteModel.name, SiteModel.id)
     ).all()
     return CurrentUser(

@@ -36,10 +36,14 @@ def check_credentials(
     if not verify_password(password, user.password_hash if user else None):
         session.add(SignInFailureModel(email_digest=email_digest, client_address=client_address))
         return None
-    session.execute(
-        delete(SignInFailureModel).where(SignInFailureModel.email_digest == email_digest)
-    )
+    delete_sign_in_failures(session, email)
     return user
+
+
+def delete_sign_in_failures(session: Session, email: str) -> None:
+    session.execute(
+        delete(SignInFailureModel).where(SignInFailureModel.email_digest == compute_digest(email))
+    )
 
 
 def delete_expired_sign_in_failures(session: Session) -> None:

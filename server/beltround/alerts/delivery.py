@@ -8,15 +8,15 @@ from datetime import UTC, datetime, timedelta
 from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
-from beltround.alerts.content import AlertContent, build_alert_content
+from beltround.alerts.content import AlertContent
+from beltround.alerts.failures import classify_failure
+from beltround.alerts.messages import load_contents
 from beltround.alerts.messenger import ChannelNotConfiguredError, Messenger
 from beltround.alerts.models import AlertDeliveryModel, Channel, DeliveryStatus
 from beltround.core.database import Database
 from beltround.core.settings import Settings
 from beltround.events.models import EventModel
-from beltround.events.queries import load_event
 from beltround.events.transitions import publish_event_change
-from beltround.sites.models import SiteModel
 
 logger = logging.getLogger(__name__)
 
@@ -61,13 +61,10 @@ def send_deliveries(
 ) -> None:
     """Send claimed deliveries concurrently, so that a slow address delays no other."""
     with database.sessions.begin() as session:
-        contents = {
-            event_id: _load_content(session, settings, event_id)
-            for event_id in {delivery.event_id for delivery in deliveries}
-        }
+        contents = load_contents(session, settings, deliveries)
 
     async def deliver(delivery: AlertDeliveryModel) -> None:
-        error = await _attempt_delivery(settings, messenger, delivery, contents[delivery.event_id])
+        error = await _attempt_delivery(settings, messenger, delivery, contents[delivery.id])
         try:
             await asyncio.to_thread(_record_attempt, database, delivery, error)
         except Exception:
@@ -78,12 +75,6 @@ def send_deliveries(
         await asyncio.gather(*map(deliver, deliveries))
 
     asyncio.run(deliver_all())
-
-
-def _load_content(session: Session, settings: Settings, event_id: int) -> AlertContent:
-    event = load_event(session, event_id)
-    site = session.get_one(SiteModel, event.site_id)
-    return build_alert_content(event, site, settings.public_url)
 
 
 async def _attempt_delivery(
@@ -106,12 +97,13 @@ def _record_attempt(
 ) -> None:
     with database.sessions.begin() as session:
         # The lock orders an event's results, so that the last success sees all the others.
-        event = session.get_one(EventModel, claimed_delivery.event_id, with_for_update=True)
+        event_id = claimed_delivery.event_id
+        event = session.get_one(EventModel, event_id, with_for_update=True) if event_id else None
         delivery = session.get_one(AlertDeliveryModel, claimed_delivery.id)
         if delivery.status is not DeliveryStatus.PENDING:
             return
         _apply_result(delivery, error)
-        if delivery.status is DeliveryStatus.PENDING:
+        if event is None or delivery.status is DeliveryStatus.PENDING:
             return
         has_unsent_delivery = exists().where(
             AlertDeliveryModel.event_id == event.id,
@@ -125,12 +117,13 @@ def _record_attempt(
 def _apply_result(delivery: AlertDeliveryModel, error: Exception | None) -> None:
     now = datetime.now(UTC)
     delivery.last_error = repr(error) if error else None
+    delivery.failure_reason = classify_failure(error) if error else None
     if error is None:
         delivery.status = DeliveryStatus.SENT
         delivery.sent_at = now
     elif isinstance(error, ChannelNotConfiguredError):
         delivery.status = DeliveryStatus.NOT_CONFIGURED
-    elif delivery.attempt_count >= MAX_ATTEMPT_COUNT:
+    elif delivery.alert_test_id or delivery.attempt_count >= MAX_ATTEMPT_COUNT:
         delivery.status = DeliveryStatus.FAILED
     else:
         delivery.next_attempt_at = now + get_retry_delay(delivery.attempt_count)

@@ -1,10 +1,11 @@
 from datetime import datetime
 from enum import StrEnum, auto
+from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, UniqueConstraint, func, text
+from sqlalchemy import CheckConstraint, ForeignKey, Index, UniqueConstraint, func, text
 from sqlalchemy.orm import Mapped, mapped_column
 
-from beltround.core.database import Base, PrimaryKey
+from beltround.core.database import Base, CreatedAt, PrimaryKey
 
 
 class Channel(StrEnum):
@@ -17,6 +18,24 @@ class DeliveryStatus(StrEnum):
     SENT = auto()
     NOT_CONFIGURED = auto()
     FAILED = auto()
+
+
+class FailureReason(StrEnum):
+    TIMEOUT = auto()
+    UNREACHABLE = auto()
+    CREDENTIALS_REFUSED = auto()
+    ADDRESS_REFUSED = auto()
+    MESSAGE_REFUSED = auto()
+    OTHER = auto()
+
+
+class AlertTestModel(Base):
+    __tablename__ = "alert_tests"
+
+    id: Mapped[PrimaryKey]
+    site_id: Mapped[int] = mapped_column(ForeignKey("sites.id"))
+    requested_by_id: Mapped[int] = mapped_column(ForeignKey("users.id"))
+    created_at: Mapped[CreatedAt]
 
 
 class AlertRecipientModel(Base):
@@ -38,10 +57,17 @@ class AlertDeliveryModel(Base):
     __table_args__ = (
         UniqueConstraint("event_id", "channel", "address"),
         Index(None, "next_attempt_at", postgresql_where=text("status = 'pending'")),
+        CheckConstraint(
+            "num_nonnulls(event_id, alert_test_id, password_link_id) = 1", name="has_one_cause"
+        ),
     )
 
     id: Mapped[PrimaryKey]
-    event_id: Mapped[int] = mapped_column(ForeignKey("events.id"))
+    event_id: Mapped[int | None] = mapped_column(ForeignKey("events.id"))
+    alert_test_id: Mapped[int | None] = mapped_column(ForeignKey("alert_tests.id"), index=True)
+    password_link_id: Mapped[UUID | None] = mapped_column(
+        ForeignKey("password_links.id"), index=True
+    )
     # Shared by the SMS and the email of one person, within one event.
     recipient_index: Mapped[int]
     recipient_name: Mapped[str]
@@ -52,3 +78,4 @@ class AlertDeliveryModel(Base):
     next_attempt_at: Mapped[datetime] = mapped_column(server_default=func.now())
     sent_at: Mapped[datetime | None]
     last_error: Mapped[str | None]
+    failure_reason: Mapped[FailureReason | None]

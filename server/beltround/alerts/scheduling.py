@@ -23,6 +23,17 @@ def schedule_alerts(session: Session, site_id: int, event_ids: Sequence[int]) ->
         for event_id in event_ids
         for destination in destinations
     ]
+    _insert_deliveries(session, deliveries)
+
+
+def schedule_alert_test(
+    session: Session, alert_test_id: int, recipients: Sequence[AlertRecipient]
+) -> None:
+    cause = {"alert_test_id": alert_test_id}
+    _insert_deliveries(session, [item | cause for item in _list_destinations(recipients)])
+
+
+def _insert_deliveries(session: Session, deliveries: Sequence[dict[str, object]]) -> None:
     if deliveries:
         session.connection().execute(_INSERT_DELIVERIES, deliveries)
         enqueue_after_commit(session)

@@ -30,6 +30,16 @@ class ErrorCode(StrEnum):
     DATE_IN_FUTURE = auto()
     INTERNAL_ERROR = auto()
     UNAVAILABLE = auto()
+    CONVEYOR_CODE_IN_USE = auto()
+    EMAIL_IN_USE = auto()
+    EDIT_CONFLICT = auto()
+    LAST_ADMIN = auto()
+    USER_DEACTIVATED = auto()
+    USER_SHARED = auto()
+    NO_RECIPIENTS = auto()
+    INVALID_EMAIL = auto()
+    INVALID_PHONE = auto()
+    TEMPLATE_INCOMPLETE = auto()
 
 
 # Code: (HTTP status, default detail).
@@ -56,6 +66,19 @@ ERROR_CATALOGUE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.DATE_IN_FUTURE: (422, "Date is in the future"),
     ErrorCode.INTERNAL_ERROR: (500, "Something went wrong on the server. Try again shortly."),
     ErrorCode.UNAVAILABLE: (503, "The server is not available right now. Try again shortly."),
+    ErrorCode.CONVEYOR_CODE_IN_USE: (409, "Another conveyor of this site has this code."),
+    ErrorCode.EMAIL_IN_USE: (409, "Another account uses this email."),
+    ErrorCode.EDIT_CONFLICT: (409, "Someone else has saved changes since you opened this."),
+    ErrorCode.LAST_ADMIN: (409, "A site must keep at least one administrator."),
+    ErrorCode.USER_DEACTIVATED: (409, "This user is deactivated. Reactivate them first."),
+    ErrorCode.USER_SHARED: (403, "This user also belongs to a site that you do not manage."),
+    ErrorCode.NO_RECIPIENTS: (409, "This site has no alert recipients yet."),
+    ErrorCode.INVALID_EMAIL: (422, "This is not an email address."),
+    ErrorCode.INVALID_PHONE: (
+        422,
+        "This is not a complete phone number. For another country, start with + and its code.",
+    ),
+    ErrorCode.TEMPLATE_INCOMPLETE: (422, "This template is not ready to publish."),
 }
 
 

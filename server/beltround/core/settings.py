@@ -20,6 +20,7 @@ class Settings(DatabaseSettings):
     public_url: str
     broker_url: str = Field(repr=False)
     media_directory: Path
+    portal_directory: Path = Path(__file__).parents[3] / "portal" / "dist"
 
     access_token_lifetime_seconds: int = Field(default=900, ge=1)
     refresh_token_lifetime_days: int = Field(default=90, ge=1)

@@ -19,6 +19,20 @@ class TemplateModel(Base):
     retired_at: Mapped[datetime | None]
     # The site revision of the last change to this row.
     revision: Mapped[int] = mapped_column(BigInteger)
+    # Counts the builder's saves, so that a stale editor cannot overwrite a newer one unawares.
+    edit_count: Mapped[int] = mapped_column(server_default="0")
+
+
+class TemplateDraftModel(Base):
+    """Unpublished changes. Phones never receive them."""
+
+    __tablename__ = "template_drafts"
+
+    template_id: Mapped[int] = mapped_column(ForeignKey("templates.id"), primary_key=True)
+    name: Mapped[str]
+    # A list of `DraftQuestion`.
+    questions: Mapped[list[dict[str, Any]]] = mapped_column(JSON)
+    saved_at: Mapped[datetime]
 
 
 class TemplateVersionModel(Base):

@@ -1,22 +1,30 @@
 from datetime import UTC, datetime
+from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Response
+from fastapi import APIRouter, Depends, Response
 
+from beltround.accounts.access import REVIEWER_ROLES
 from beltround.accounts.caller import CallerDep
+from beltround.core.csv_export import CSV_ROUTE_ARGUMENTS
 from beltround.core.idempotency import describe_idempotent_route
 from beltround.core.pagination import PageRequestDep
-from beltround.inspections import service
+from beltround.core.schemas import Id
+from beltround.inspections import service, site_list
 from beltround.inspections.schemas import (
     Inspection,
     InspectionCreate,
     InspectionDetail,
     InspectionSummaryPage,
 )
+from beltround.inspections.site_list import InspectionListQuery, SiteInspectionPage
 from beltround.inspections.submission import submit_inspection
 from beltround.sites.schemas import SiteIdQuery
+from beltround.sites.service import get_site
 
 router = APIRouter(tags=["inspections"])
+
+InspectionListQueryDep = Annotated[InspectionListQuery, Depends()]
 
 
 @router.post("/inspections", **describe_idempotent_route(Inspection))
@@ -37,3 +45,20 @@ def list_own_inspections(
 def get_inspection(inspection_id: UUID, caller: CallerDep) -> InspectionDetail:
     with caller.begin() as (session, user):
         return service.get_inspection(session, user, inspection_id)
+
+
+@router.get("/sites/{site_id}/inspections")
+def list_site_inspections(
+    site_id: Id, caller: CallerDep, query: InspectionListQueryDep, page: PageRequestDep
+) -> SiteInspectionPage:
+    with caller.begin(REVIEWER_ROLES, is_snapshot=True) as (session, user):
+        site = get_site(session, user, site_id)
+        return site_list.list_site_inspections(session, site, query, page)
+
+
+@router.get("/sites/{site_id}/inspections/export", **CSV_ROUTE_ARGUMENTS)
+def export_site_inspections(
+    site_id: Id, caller: CallerDep, query: InspectionListQueryDep
+) -> Response:
+    with caller.begin(REVIEWER_ROLES) as (session, user):
+        return site_list.export_inspections(session, get_site(session, user, site_id), query)

@@ -25,7 +25,7 @@ NEWEST_FIRST = Keyset(
 def list_own_inspections(
     session: Session, user: AuthenticatedUser, site_id: int | None, page: PageRequest
 ) -> InspectionSummaryPage:
-    query = _select_summaries().where(
+    query = select_summaries().where(
         user.restrict_to_sites(InspectionModel.site_id, site_id),
         InspectionModel.technician_id == user.id,
     )
@@ -37,7 +37,7 @@ def get_inspection(
     session: Session, user: AuthenticatedUser, inspection_id: UUID
 ) -> InspectionDetail:
     query = (
-        _select_summaries()
+        select_summaries()
         .add_columns(InspectionModel.answers, TemplateVersionModel.questions)
         .where(
             InspectionModel.id == inspection_id,
@@ -60,7 +60,7 @@ def get_inspection(
     return InspectionDetail.model_validate({**row, "events": events})
 
 
-def _select_summaries() -> Select[*tuple[Any, ...]]:
+def select_summaries() -> Select[*tuple[Any, ...]]:
     return (
         select(
             *(column for column in InspectionModel.__table__.columns if column.key != "answers"),

@@ -1,6 +1,6 @@
-from datetime import datetime
+from datetime import date, datetime
 
-from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKey, UniqueConstraint, func
 from sqlalchemy.orm import Mapped, mapped_column
 
 from beltround.core.database import Base, CreatedAt, PrimaryKey
@@ -15,6 +15,10 @@ class SiteModel(Base):
     # Counts changes to the site's bundle; see `advance_revision`.
     revision: Mapped[int] = mapped_column(BigInteger, server_default="0")
     created_at: Mapped[CreatedAt]
+    # The day from which every roller replacement has been logged.
+    observation_start_date: Mapped[date] = mapped_column(server_default=func.current_date())
+    # An archived site leaves phones' site lists, but still accepts their queued records.
+    archived_at: Mapped[datetime | None]
 
 
 class ConveyorModel(Base):

@@ -1,4 +1,4 @@
-from sqlalchemy import update
+from sqlalchemy import select, update
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
@@ -11,6 +11,12 @@ def get_site(session: Session, user: AuthenticatedUser, site_id: int) -> SiteMod
     if site_id not in user.site_ids:
         raise build_not_found_error("site")
     return session.get_one(SiteModel, site_id)
+
+
+def lock_site(session: Session, site_id: int) -> None:
+    """Take the lock of `advance_revision` without announcing a change."""
+    query = select(SiteModel.id).where(SiteModel.id == site_id)
+    session.execute(query.with_for_update(key_share=True))
 
 
 def advance_revision(session: Session, site_id: int) -> int:

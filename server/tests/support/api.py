@@ -28,6 +28,12 @@ class UserClient:
         # json.dumps, unlike the HTTP client, can send NaN and lone surrogates.
         return self.post_content(path, json.dumps(body))
 
+    def put(self, path, body):
+        return self.client.put(path, json=body, headers=self.headers)
+
+    def delete(self, path):
+        return self.client.delete(path, headers=self.headers)
+
     def post_content(self, path, content):
         headers = self.headers | {"Content-Type": "application/json"}
         return self.client.post(path, content=content, headers=headers)
@@ -64,6 +70,11 @@ def start_client(settings, **changed_settings):
 def run_in_parallel(*functions):
     with ThreadPoolExecutor(len(functions)) as executor:
         return list(executor.map(lambda function: function(), functions))
+
+
+def read_json(response, expected_status=200):
+    assert response.status_code == expected_status, response.text
+    return response.json()
 
 
 def assert_problem(response, expected_status, expected_code):

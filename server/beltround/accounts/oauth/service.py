@@ -1,5 +1,8 @@
 """The authorization endpoint: the sign-in page, and its submission."""
 
+from functools import partial
+from urllib.parse import urlencode
+
 from authlib.oauth2 import OAuth2Error
 from fastapi import Response
 from sqlalchemy.orm import Session
@@ -25,16 +28,15 @@ def authorize(settings: Settings, session: Session, request: OAuthRequest) -> Re
         if error.redirect_uri:
             return server.handle_error_response(request, error)
         return render_page("sign_in_invalid.html", status=400)
+    render_form = partial(render_page, "sign_in.html", sign_in_query=urlencode(request.args))
     if request.method == "GET":
-        return render_page("sign_in.html", email="", error=None)
+        return render_form(email="", error=None)
 
     email, password = request.form.get("email", ""), request.form.get("password", "")
     try:
         user = check_credentials(session, email, password, request.client_address)
     except SignInThrottledError:
-        return render_page("sign_in.html", status=429, email=email, error=THROTTLED_MESSAGE)
+        return render_form(status=429, email=email, error=THROTTLED_MESSAGE)
     if user is None:
-        return render_page(
-            "sign_in.html", status=400, email=email, error=INVALID_CREDENTIALS_MESSAGE
-        )
+        return render_form(status=400, email=email, error=INVALID_CREDENTIALS_MESSAGE)
     return server.create_authorization_response(request, grant_user=user, grant=grant)

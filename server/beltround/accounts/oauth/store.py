@@ -3,7 +3,7 @@
 from datetime import UTC, datetime, timedelta
 from secrets import token_urlsafe
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.orm import Session
 
 from beltround.accounts.oauth.models import (
@@ -16,6 +16,15 @@ from beltround.accounts.tokens import compute_digest
 
 def revoke_family(family: TokenFamilyModel) -> None:
     family.revoked_at = family.revoked_at or datetime.now(UTC)
+
+
+def revoke_user_families(session: Session, user_id: int) -> None:
+    """End every sign-in of the user."""
+    session.execute(
+        update(TokenFamilyModel)
+        .where(TokenFamilyModel.user_id == user_id, TokenFamilyModel.revoked_at.is_(None))
+        .values(revoked_at=func.now())
+    )
 
 
 def authenticate_code(session: Session, code: str, client_id: str) -> AuthorizationCodeModel | None:

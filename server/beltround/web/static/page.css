@@ -68,6 +68,15 @@ main p {
   color: #4b5563;
 }
 
+main strong {
+  color: #111827;
+}
+
+main .note {
+  margin-top: 12px;
+  font-size: 0.875rem;
+}
+
 main .error {
   margin-top: 16px;
   padding: 12px 16px;
@@ -85,7 +94,8 @@ label {
 }
 
 input,
-button {
+button,
+.button {
   width: 100%;
   min-height: 56px;
   padding: 12px 16px;
@@ -103,7 +113,15 @@ input:focus {
   outline-offset: -1px;
 }
 
-button {
+input:read-only {
+  border-color: transparent;
+  background: #f5f4f1;
+}
+
+button,
+.button {
+  display: grid;
+  place-items: center;
   margin-top: 24px;
   border: 0;
   border-radius: 16px;
@@ -111,15 +129,30 @@ button {
   color: #fff;
   font-size: 1.0625rem;
   font-weight: 600;
+  text-decoration: none;
   cursor: pointer;
 }
 
-button:hover,
-button:active {
+:is(button, .button):is(:hover, :active) {
   background: #0a5c45;
 }
 
-button:focus-visible {
+:is(button, a):focus-visible {
   outline: 2px solid #0e6b50;
   outline-offset: 2px;
+}
+
+.link {
+  display: grid;
+  place-items: center;
+  min-height: 48px;
+  margin: 8px 0 -8px;
+  border-radius: 16px;
+  color: #0e6b50;
+  font-weight: 600;
+  text-decoration: none;
+}
+
+.link:hover {
+  text-decoration: underline;
 }

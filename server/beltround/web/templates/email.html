@@ -17,7 +17,9 @@
       <tr>
         <td style="padding:24px;border-radius:0 0 16px 16px;background:#FFFFFF">
           {% block content %}{% endblock %}
+          {% if self.action_url() %}
           <a href="{% block action_url %}{% endblock %}" style="display:block;margin-top:16px;padding:17px 16px;border-radius:16px;background:#0E6B50;color:#FFFFFF;font-size:17px;font-weight:600;text-align:center;text-decoration:none">{% block action_label %}{% endblock %}</a>
+          {% endif %}
         </td>
       </tr>
       <tr>

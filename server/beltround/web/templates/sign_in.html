@@ -13,4 +13,5 @@
   <input id="password" name="password" type="password" autocomplete="current-password" required {{ "autofocus" if error }} />
   <button type="submit">Sign in</button>
 </form>
+<a class="link" href="/password/forgot?{{ sign_in_query }}">Forgot your password?</a>
 {% endblock %}

@@ -1,0 +1,1 @@
+"""Single-use links through which users set a password."""

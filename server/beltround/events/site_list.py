@@ -1,0 +1,111 @@
+"""One site's events as a table: filtered, searched and sorted."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+from typing import Annotated, Any
+
+from fastapi import Query
+from sqlalchemy import Select, case, select
+from sqlalchemy.orm import Session
+
+from beltround.accounts.models import UserModel
+from beltround.core import sorting
+from beltround.core.pagination import PageRequest
+from beltround.core.periods import PeriodDep
+from beltround.core.schemas import Id
+from beltround.core.sorting import CountedPage, SortDirection, SortOrder
+from beltround.core.text import SearchQuery, build_search_filter
+from beltround.events.models import EventModel, EventPriority, EventStatus
+from beltround.events.queries import build_event, select_events
+from beltround.events.schemas import Event
+from beltround.idlers.models import IdlerStationModel
+from beltround.sites.models import ConveyorModel, SiteModel
+
+
+class EventSort(StrEnum):
+    RAISED = auto()
+    PRIORITY = auto()
+    STATUS = auto()
+    TITLE = auto()
+    CONVEYOR = auto()
+
+
+class SiteEventPage(CountedPage[Event]):
+    pass
+
+
+def _build_rank_key(column: Any, members: type[StrEnum]) -> sorting.SortKey:
+    ranks = [(column == member, index) for index, member in enumerate(members)]
+    return sorting.build_integer_key(case(*ranks))
+
+
+_TIME_KEYS = [
+    sorting.build_timestamp_key(EventModel.created_at),
+    sorting.build_id_key(EventModel.id),
+]
+_LEADING_KEYS = {
+    EventSort.RAISED: [],
+    EventSort.PRIORITY: [_build_rank_key(EventModel.priority, EventPriority)],
+    EventSort.STATUS: [_build_rank_key(EventModel.status, EventStatus)],
+    EventSort.TITLE: [sorting.build_text_key(EventModel.title)],
+    EventSort.CONVEYOR: [sorting.build_text_key(ConveyorModel.code)],
+}
+_SEARCH_COLUMNS = [
+    EventModel.title,
+    EventModel.question_text,
+    EventModel.comment,
+    EventModel.closed_note,
+    ConveyorModel.code,
+    ConveyorModel.name,
+    select(UserModel.name).where(UserModel.id == EventModel.logged_by_id).scalar_subquery(),
+    select(IdlerStationModel.code)
+    .where(IdlerStationModel.id == EventModel.station_id)
+    .correlate(EventModel)
+    .scalar_subquery(),
+]
+
+
+@dataclass
+class EventListQuery:
+    period: PeriodDep
+    statuses: Annotated[list[EventStatus] | None, Query(alias="status")] = None
+    priority: EventPriority | None = None
+    conveyor_id: Annotated[Id | None, Query(alias="conveyorId")] = None
+    search: SearchQuery = ""
+    sort: EventSort = EventSort.RAISED
+    direction: SortDirection = SortDirection.DESC
+
+    def build_order(self) -> SortOrder:
+        return SortOrder([*_LEADING_KEYS[self.sort], *_TIME_KEYS], self.direction)
+
+    def apply_filters(
+        self, query: Select[*tuple[Any, ...]], site: SiteModel
+    ) -> Select[*tuple[Any, ...]]:
+        """`query` must join events to their conveyors."""
+        query = query.where(
+            EventModel.site_id == site.id,
+            self.period.build_filter(EventModel.created_at, site.timezone),
+            build_search_filter(self.search, _SEARCH_COLUMNS),
+        )
+        if self.statuses:
+            query = query.where(EventModel.status.in_(set(self.statuses)))
+        if self.priority:
+            query = query.where(EventModel.priority == self.priority)
+        if self.conveyor_id:
+            query = query.where(EventModel.conveyor_id == self.conveyor_id)
+        return query
+
+
+def list_site_events(
+    session: Session, site: SiteModel, list_query: EventListQuery, page: PageRequest
+) -> SiteEventPage:
+    # Only the rows of the page are joined to their people, sources and deliveries.
+    id_query = list_query.apply_filters(select(EventModel.id).join(ConveyorModel), site)
+    order = list_query.build_order()
+    id_rows, next_cursor = order.fetch_page(session, id_query, page)
+    query = select_events().where(EventModel.id.in_(row.id for row in id_rows))
+    return SiteEventPage(
+        items=[build_event(row) for row in session.execute(order.sort_query(query))],
+        next_cursor=next_cursor,
+        total_count=sorting.count_rows(session, id_query),
+    )

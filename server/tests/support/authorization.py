@@ -1,0 +1,179 @@
+"""Who may call each operation, and how to build a valid request for it."""
+
+from collections.abc import Callable
+from enum import Enum, auto
+from functools import cached_property
+from string import Formatter
+from typing import NamedTuple
+from uuid import uuid4
+
+from tests.support import idlers, records
+from tests.support.templates import build_content, build_edit
+
+ROLES = ("technician", "planner", "admin")
+
+
+class Audience(Enum):
+    ANYONE = auto()
+    ALL_ROLES = auto()
+    REVIEWERS = auto()
+    ADMINS = auto()
+
+    @property
+    def roles(self):
+        return {Audience.REVIEWERS: ROLES[1:], Audience.ADMINS: ROLES[2:]}.get(self, ROLES)
+
+
+class Scope(Enum):
+    SITE = auto()
+    """The request names a site or one of its rows."""
+    CALLER = auto()
+    """The request names nothing that belongs to a site."""
+
+
+class SiteResources:
+    """The rows of one site, by the name of their path parameter. Each is created on first use."""
+
+    version = 1
+
+    def __init__(self, author, admin):
+        self.author, self.admin, self.site = author, admin, author.site
+        self.user_id = self.site.users["secondTechnician"].id
+        self.roller_id = self.site.roller_ids[idlers.ROLLER_KEY]
+
+    def __getattr__(self, name):
+        return getattr(self.site, name)
+
+    def fill_path(self, path):
+        names = [name for _text, name, _format, _conversion in Formatter().parse(path) if name]
+        return path.format(**{name: getattr(self, name) for name in names})
+
+    @cached_property
+    def inspection_id(self):
+        return records.submit_inspection(self.author)["id"]
+
+    @cached_property
+    def event_id(self):
+        return records.create_event(self.author)["id"]
+
+    @cached_property
+    def photo_id(self):
+        photo_id = records.upload_photo(self.author)
+        records.create_event(self.author, photoIds=[photo_id])
+        return photo_id
+
+    @cached_property
+    def recipient_id(self):
+        return self.admin.list_items(f"/sites/{self.site_id}/alert-recipients")[0]["id"]
+
+    @cached_property
+    def alert_test_id(self):
+        return self.admin.post(f"/sites/{self.site_id}/alert-tests", {}).json()["id"]
+
+
+class Rule(NamedTuple):
+    audience: Audience
+    build_arguments: Callable[[SiteResources], dict] = lambda _resources: {}
+    scope: Scope = Scope.SITE
+
+
+def send_json(body):
+    """`body` is a JSON value, or a function that builds one from the site's resources."""
+    return lambda resources: {"json": body(resources) if callable(body) else body}
+
+
+def send_site_id(resources):
+    return {"params": {"siteId": resources.site_id}}
+
+
+def send_photo(_resources):
+    return {"data": {"id": str(uuid4())}, "files": {"file": records.encode_image((8, 8))}}
+
+
+def build_invitation(_resources):
+    return {"name": "Invited", "email": f"{uuid4().hex}@example.com", "role": "planner"}
+
+
+ANYONE, ALL_ROLES, REVIEWERS, ADMINS = Audience
+SITE = {"name": "Port", "timezone": "UTC"}
+CONVEYOR = {"code": "CV-900", "name": "Reclaim"}
+RECIPIENT = {"name": "Gatehouse", "email": "gatehouse@example.com"}
+NOTE = {"note": "Done"}
+
+TABLE = {
+    "GET /health": Rule(ANYONE, scope=Scope.CALLER),
+    "GET /me": Rule(ALL_ROLES, scope=Scope.CALLER),
+    "POST /photos": Rule(ALL_ROLES, send_photo, Scope.CALLER),
+    "GET /photos/{photo_id}": Rule(ALL_ROLES),
+    "GET /sites/{site_id}/bundle": Rule(ALL_ROLES),
+    # Inspections
+    "POST /inspections": Rule(ALL_ROLES, send_json(records.build_inspection)),
+    "GET /me/inspections": Rule(ALL_ROLES, send_site_id),
+    "GET /inspections/{inspection_id}": Rule(ALL_ROLES),
+    "GET /sites/{site_id}/inspections": Rule(REVIEWERS),
+    "GET /sites/{site_id}/inspections/export": Rule(REVIEWERS),
+    # Idlers
+    "POST /faults": Rule(ALL_ROLES, send_json(idlers.build_fault)),
+    "POST /fault-clearances": Rule(ALL_ROLES, send_json(idlers.build_clearance)),
+    "POST /replacements": Rule(ALL_ROLES, send_json(idlers.build_replacement)),
+    "GET /rollers/{roller_id}/history": Rule(ALL_ROLES),
+    # Events
+    "GET /me/events": Rule(ALL_ROLES, send_site_id),
+    "GET /events/{event_id}": Rule(ALL_ROLES),
+    "GET /events": Rule(REVIEWERS, send_site_id),
+    "GET /events/counts": Rule(REVIEWERS, send_site_id),
+    "GET /events/{event_id}/deliveries": Rule(REVIEWERS),
+    "POST /events/{event_id}/acknowledge": Rule(REVIEWERS),
+    "POST /events/{event_id}/close": Rule(REVIEWERS, send_json(NOTE)),
+    "POST /events/bulk-close": Rule(
+        REVIEWERS, send_json(lambda resources: NOTE | {"eventIds": [resources.event_id]})
+    ),
+    "GET /sites/{site_id}/events": Rule(REVIEWERS),
+    "GET /sites/{site_id}/events/export": Rule(REVIEWERS),
+    # Sites and conveyors
+    "GET /sites": Rule(REVIEWERS, scope=Scope.CALLER),
+    "GET /timezones": Rule(ADMINS, scope=Scope.CALLER),
+    "POST /sites": Rule(ADMINS, send_json(SITE), Scope.CALLER),
+    "PUT /sites/{site_id}": Rule(ADMINS, send_json(SITE)),
+    "POST /sites/{site_id}/archive": Rule(ADMINS),
+    "POST /sites/{site_id}/restore": Rule(ADMINS),
+    "GET /sites/{site_id}/setup-progress": Rule(ADMINS),
+    "GET /sites/{site_id}/conveyors": Rule(REVIEWERS),
+    "POST /sites/{site_id}/conveyors": Rule(ADMINS, send_json(CONVEYOR)),
+    "PUT /conveyors/{conveyor_id}": Rule(ADMINS, send_json(CONVEYOR)),
+    "POST /conveyors/{conveyor_id}/archive": Rule(ADMINS),
+    "POST /conveyors/{conveyor_id}/restore": Rule(ADMINS),
+    # Templates
+    "GET /starter-checklist": Rule(ADMINS, scope=Scope.CALLER),
+    "GET /sites/{site_id}/templates": Rule(ADMINS),
+    "POST /templates": Rule(
+        ADMINS,
+        send_json(
+            lambda resources: {"conveyorId": resources.conveyor_id, "content": build_content()}
+        ),
+    ),
+    "GET /templates/{template_id}": Rule(ADMINS),
+    "PUT /templates/{template_id}/draft": Rule(ADMINS, send_json(build_edit())),
+    "DELETE /templates/{template_id}/draft": Rule(ADMINS),
+    "POST /templates/{template_id}/versions": Rule(ADMINS, send_json(build_edit())),
+    "GET /templates/{template_id}/versions/{version}": Rule(ADMINS),
+    "POST /templates/{template_id}/retire": Rule(ADMINS),
+    "POST /templates/{template_id}/restore": Rule(ADMINS),
+    "POST /templates/{template_id}/copies": Rule(
+        ADMINS, send_json(lambda resources: {"conveyorIds": [resources.conveyor_id]})
+    ),
+    # Users
+    "GET /sites/{site_id}/users": Rule(ADMINS),
+    "POST /sites/{site_id}/users": Rule(ADMINS, send_json(build_invitation)),
+    "PUT /sites/{site_id}/users/{user_id}": Rule(ADMINS, send_json({"siteIds": []})),
+    "POST /sites/{site_id}/users/{user_id}/deactivate": Rule(ADMINS),
+    "POST /sites/{site_id}/users/{user_id}/reactivate": Rule(ADMINS),
+    "POST /sites/{site_id}/users/{user_id}/password-links": Rule(ADMINS),
+    # Alerts
+    "GET /sites/{site_id}/alert-recipients": Rule(ADMINS),
+    "POST /sites/{site_id}/alert-recipients": Rule(ADMINS, send_json(RECIPIENT)),
+    "PUT /alert-recipients/{recipient_id}": Rule(ADMINS, send_json(RECIPIENT)),
+    "DELETE /alert-recipients/{recipient_id}": Rule(ADMINS),
+    "POST /sites/{site_id}/alert-tests": Rule(ADMINS, send_json({})),
+    "GET /alert-tests/{alert_test_id}": Rule(ADMINS),
+}
