@@ -39,11 +39,12 @@ export function PhotoImage({ photoId, size, renderPlaceholder }: PhotoImageProps
   const isOnline = useIsOnline();
   const [result, setResult] = useState<{ source: ImageSource; isLoaded: boolean } | null>(null);
   const isLoaded = result?.source === source && result.isLoaded;
+  const isRemote = source?.headers !== undefined;
   const hasFailed = result?.source === source && !result.isLoaded;
 
   return (
     <>
-      {!isLoaded && renderPlaceholder(hasFailed || !isOnline)}
+      {!isLoaded && renderPlaceholder(hasFailed || (isRemote && !isOnline))}
       {source && (
         <Image
           key={String(isOnline)}
