@@ -16,6 +16,7 @@ from beltround.core.broker import create_celery
 from beltround.core.database import Database
 from beltround.core.problems import register_problem_handlers
 from beltround.core.settings import Settings, load_settings
+from beltround.inspections.intake import create_inspection_batcher
 from beltround.live.hub import ChangeHub
 from beltround.live.router import router as live_router
 from beltround.photos.router import UPLOAD_BODY_LIMIT
@@ -39,6 +40,7 @@ def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> F
     app.state.settings = settings
     app.state.database = database
     app.state.change_hub = change_hub
+    app.state.inspection_batcher = create_inspection_batcher(database)
     app.state.oauth_config = oauth_config or build_oauth_config(settings)
 
     register_problem_handlers(app)

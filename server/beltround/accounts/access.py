@@ -1,9 +1,10 @@
 """Who is calling, and which rows they may see."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, and_, bindparam, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, and_, any_, bindparam, func, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.models import Role, SiteMembershipModel, UserModel
@@ -41,8 +42,9 @@ class AuthenticatedUser:
         return and_(site_filter, author_column == self.id)
 
 
-_SELECT_USER = (
+_SELECT_USERS = (
     select(
+        TokenFamilyModel.id.label("family_id"),
         UserModel.id,
         UserModel.role,
         func.array(
@@ -51,18 +53,21 @@ _SELECT_USER = (
             .scalar_subquery()
         ).label("site_ids"),
     )
-    .join(TokenFamilyModel)
+    .join_from(UserModel, TokenFamilyModel)
     .where(
-        TokenFamilyModel.id == bindparam("family_id"),
+        TokenFamilyModel.id == any_(bindparam("family_ids")),
         TokenFamilyModel.revoked_at.is_(None),
         UserModel.is_active,
     )
 )
 
 
-def authenticate_user(session: Session, family_id: UUID) -> AuthenticatedUser:
-    """Load the current role and sites of a token family's user. Nothing here is cached."""
-    row = session.connection().execute(_SELECT_USER, {"family_id": family_id}).first()
-    if row is None:
+def authenticate_users(session: Session, family_ids: Sequence[UUID]) -> list[AuthenticatedUser]:
+    """Load the current role and sites of each token family's user. Nothing here is cached."""
+    rows = session.connection().execute(_SELECT_USERS, {"family_ids": list(family_ids)})
+    users = {
+        row.family_id: AuthenticatedUser(row.id, row.role, frozenset(row.site_ids)) for row in rows
+    }
+    if users.keys() != set(family_ids):
         raise ApiError(ErrorCode.UNAUTHENTICATED)
-    return AuthenticatedUser(row.id, row.role, frozenset(row.site_ids))
+    return [users[family_id] for family_id in family_ids]

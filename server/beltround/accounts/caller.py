@@ -9,7 +9,7 @@ from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
 from sqlalchemy.orm import Session
 
-from beltround.accounts.access import ALL_ROLES, AuthenticatedUser, authenticate_user
+from beltround.accounts.access import ALL_ROLES, AuthenticatedUser, authenticate_users
 from beltround.accounts.models import Role
 from beltround.accounts.tokens import AccessToken, decode_access_token
 from beltround.core.database import Database
@@ -39,7 +39,7 @@ class Caller:
         with self.database.sessions.begin() as session:
             if is_snapshot:
                 session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
-            user = authenticate_user(session, self.token.family_id)
+            [user] = authenticate_users(session, [self.token.family_id])
             if user.role not in roles:
                 raise ApiError(ErrorCode.FORBIDDEN)
             yield session, user

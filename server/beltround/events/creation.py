@@ -1,18 +1,16 @@
 """Raises events, and their alerts, for any kind of record."""
 
 from collections.abc import Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, fields
 from datetime import datetime
 from uuid import UUID
 
-from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
 from beltround.alerts.scheduling import schedule_alerts
+from beltround.core.bulk_insert import build_bulk_insert, encode_rows
 from beltround.events.models import EventModel, EventPriority, EventSourceType
 from beltround.live.changes import Entity, publish_change
-
-_INSERT_EVENTS = insert(EventModel).returning(EventModel.id, EventModel.priority)
 
 
 @dataclass(frozen=True)
@@ -44,14 +42,20 @@ class Finding:
     choice_label: str | None = None
 
 
-def create_events(session: Session, source: EventSource, findings: Sequence[Finding]) -> list[int]:
-    """Create one event per finding in the record's transaction, and return their ids."""
+_INSERT_EVENTS = build_bulk_insert(
+    EventModel, [field.name for field in (*fields(EventSource), *fields(Finding))]
+).returning(EventModel.id, EventModel.priority, EventModel.site_id, EventModel.logged_by_id)
+
+
+def create_events(session: Session, findings: Sequence[tuple[EventSource, Finding]]) -> None:
+    """Create one event per finding, in the transaction of the records that reported them."""
     if not findings:
-        return []
-    values = [vars(source) | vars(finding) for finding in findings]
-    events = session.connection().execute(_INSERT_EVENTS, values).all()
-    critical_ids = [event.id for event in events if event.priority is EventPriority.CRITICAL]
-    schedule_alerts(session, source.site_id, critical_ids)
-    event_ids = [event.id for event in events]
-    publish_change(session, Entity.EVENT, source.site_id, event_ids, author_id=source.logged_by_id)
-    return event_ids
+        return
+    rows = encode_rows(vars(source) | vars(finding) for source, finding in findings)
+    events = session.connection().execute(_INSERT_EVENTS, rows).all()
+    for site_id, author_id in {(event.site_id, event.logged_by_id) for event in events}:
+        group = [row for row in events if (row.site_id, row.logged_by_id) == (site_id, author_id)]
+        critical_ids = [event.id for event in group if event.priority is EventPriority.CRITICAL]
+        schedule_alerts(session, site_id, critical_ids)
+        event_ids = [event.id for event in group]
+        publish_change(session, Entity.EVENT, site_id, event_ids, author_id=author_id)

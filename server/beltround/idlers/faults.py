@@ -88,4 +88,4 @@ def _create_fault_event(session: Session, roller: RollerModel, fault: FaultModel
         photo_ids=fault.photo_ids,
         station_id=station.id,
     )
-    create_events(session, source, [finding])
+    create_events(session, [(source, finding)])

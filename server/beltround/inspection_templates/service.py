@@ -1,14 +1,12 @@
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from functools import lru_cache
 
 from pydantic import TypeAdapter
-from sqlalchemy import Text, bindparam, cast, select
+from sqlalchemy import Text, any_, bindparam, cast, select
 from sqlalchemy.orm import Session
 
-from beltround.accounts.access import AuthenticatedUser
-from beltround.core.errors import build_not_found_error
 from beltround.inspection_templates.models import TemplateModel, TemplateVersionModel
 from beltround.inspection_templates.schemas import Question
 from beltround.sites.models import ConveyorModel
@@ -17,14 +15,19 @@ from beltround.sites.service import advance_revision
 QUESTIONS_JSON = cast(TemplateVersionModel.questions, Text).label("questions_json")
 
 _questions_adapter = TypeAdapter(tuple[Question, ...])
-_SELECT_VERSION = (
+_SELECT_VERSIONS = (
     select(
-        TemplateModel.site_id, TemplateModel.conveyor_id, TemplateModel.retired_at, QUESTIONS_JSON
+        TemplateModel.id,
+        TemplateVersionModel.version,
+        TemplateModel.site_id,
+        TemplateModel.conveyor_id,
+        TemplateModel.retired_at,
+        QUESTIONS_JSON,
     )
-    .join(TemplateVersionModel)
+    .join_from(TemplateModel, TemplateVersionModel)
     .where(
-        TemplateModel.id == bindparam("template_id"),
-        TemplateVersionModel.version == bindparam("version"),
+        TemplateModel.id == any_(bindparam("template_ids")),
+        TemplateVersionModel.version == any_(bindparam("versions")),
     )
 )
 
@@ -43,15 +46,20 @@ def parse_questions(questions_json: str) -> tuple[Question, ...]:
     return _questions_adapter.validate_json(questions_json)
 
 
-def get_published_version(
-    session: Session, user: AuthenticatedUser, template_id: int, version: int
-) -> PublishedVersion:
-    parameters = {"template_id": template_id, "version": version}
-    row = session.connection().execute(_SELECT_VERSION, parameters).first()
-    if row is None or row.site_id not in user.site_ids:
-        raise build_not_found_error("template")
-    questions = parse_questions(row.questions_json)
-    return PublishedVersion(row.site_id, row.conveyor_id, row.retired_at, questions)
+def load_published_versions(
+    session: Session, keys: Collection[tuple[int, int]]
+) -> dict[tuple[int, int], PublishedVersion]:
+    """Return the versions that exist, by template id and version. The caller checks the site."""
+    parameters = {
+        "template_ids": [template_id for template_id, _ in keys],
+        "versions": [version for _, version in keys],
+    }
+    return {
+        (row.id, row.version): PublishedVersion(
+            row.site_id, row.conveyor_id, row.retired_at, parse_questions(row.questions_json)
+        )
+        for row in session.connection().execute(_SELECT_VERSIONS, parameters)
+    }
 
 
 def create_template(session: Session, conveyor: ConveyorModel) -> TemplateModel:

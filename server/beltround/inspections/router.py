@@ -2,7 +2,7 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response
+from fastapi import APIRouter, Depends, Request, Response
 
 from beltround.accounts.access import REVIEWER_ROLES
 from beltround.accounts.caller import CallerDep
@@ -11,6 +11,7 @@ from beltround.core.idempotency import describe_idempotent_route
 from beltround.core.pagination import PageRequestDep
 from beltround.core.schemas import Id
 from beltround.inspections import service, site_list
+from beltround.inspections.intake import InspectionBatcher, Upload
 from beltround.inspections.schemas import (
     Inspection,
     InspectionCreate,
@@ -18,7 +19,6 @@ from beltround.inspections.schemas import (
     InspectionSummaryPage,
 )
 from beltround.inspections.site_list import InspectionListQuery, SiteInspectionPage
-from beltround.inspections.submission import submit_inspection
 from beltround.sites.schemas import SiteIdQuery
 from beltround.sites.service import get_site
 
@@ -28,9 +28,12 @@ InspectionListQueryDep = Annotated[InspectionListQuery, Depends()]
 
 
 @router.post("/inspections", **describe_idempotent_route(Inspection))
-def create_inspection(body: InspectionCreate, caller: CallerDep) -> Response:
-    with caller.begin() as (session, user):
-        return submit_inspection(session, user, body, datetime.now(UTC)).build_response()
+async def create_inspection(
+    body: InspectionCreate, caller: CallerDep, request: Request
+) -> Response:
+    batcher: InspectionBatcher = request.app.state.inspection_batcher
+    record = await batcher.submit(Upload(caller.token, body, datetime.now(UTC)))
+    return record.build_response()
 
 
 @router.get("/me/inspections")

@@ -11,8 +11,15 @@ from beltround.inspection_templates.schemas import MAX_QUESTION_COUNT, Question
 from beltround.photos.schemas import PhotoIds
 
 
-class AnswerCreate(Schema):
+class Answer(Schema):
     question_id: str
+    choice_id: str | None
+    comment: str | None
+    photo_ids: list[UUID]
+
+
+# A subclass, so that a response takes the request's answers without validating them again.
+class AnswerCreate(Answer):
     choice_id: str | None = None
     """Null only for an optional question that has just a comment or photos."""
     comment: Comment | None = None
@@ -29,13 +36,6 @@ class InspectionCreate(Schema):
     lat: Latitude | None = None
     lng: Longitude | None = None
     answers: Annotated[list[AnswerCreate], Field(max_length=MAX_QUESTION_COUNT)]
-
-
-class Answer(Schema):
-    question_id: str
-    choice_id: str | None
-    comment: str | None
-    photo_ids: list[UUID]
 
 
 class InspectionHeader(Schema):
