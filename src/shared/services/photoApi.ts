@@ -18,8 +18,6 @@ export function uploadPhoto(
     method: 'POST',
     url: '/photos',
     data: form,
-    // Without this, axios sends a FormData from React Native as URL-encoded.
-    headers: { 'Content-Type': 'multipart/form-data' },
     idleTimeoutMs: UPLOAD_IDLE_TIMEOUT_MS,
   });
 }

@@ -1,4 +1,4 @@
-import { addNetworkStateListener } from 'expo-network';
+import { addNetworkStateListener, type NetworkState } from 'expo-network';
 
 import type { Network } from '../DeviceServices';
 
@@ -7,7 +7,13 @@ export const expoNetwork: Network = {
   httpAdapter: 'xhr',
   openSocket: (url) => new WebSocket(url),
   subscribe(listener) {
-    const subscription = addNetworkStateListener((state) => listener(state.isConnected !== false));
+    let lastState: NetworkState | undefined;
+    const subscription = addNetworkStateListener((state) => {
+      // Android also reports each change of signal strength, which would cut every backoff short.
+      if (state.isConnected === lastState?.isConnected && state.type === lastState?.type) return;
+      lastState = state;
+      listener(state.isConnected !== false);
+    });
     return () => subscription.remove();
   },
 };
