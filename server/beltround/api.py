@@ -9,6 +9,7 @@ from pydantic.alias_generators import to_camel
 from beltround.accounts.router import router as accounts_router
 from beltround.accounts.users.router import router as users_router
 from beltround.alerts.router import router as alerts_router
+from beltround.analytics.router import router as analytics_router
 from beltround.core.health import router as health_router
 from beltround.core.problems import PROBLEM_MEDIA_TYPE, Problem
 from beltround.events.portal_router import router as portal_events_router
@@ -42,6 +43,7 @@ api_router.include_router(sites_router)
 api_router.include_router(templates_router)
 api_router.include_router(users_router)
 api_router.include_router(portal_events_router)
+api_router.include_router(analytics_router)
 
 
 def build_openapi_document() -> dict[str, Any]:

@@ -70,6 +70,8 @@ def set_site_archived(
 
 def _apply_input(site: SiteModel, body: SiteInput) -> None:
     site.name, site.timezone = body.name, body.timezone
+    if body.high_rate_threshold:
+        site.high_rate_threshold = body.high_rate_threshold
     if start_date := body.observation_start_date:
         if start_date > get_start_of_today(body.timezone).date():
             raise ApiError(ErrorCode.INVALID_INPUT, "The start of records cannot be in the future.")

@@ -17,6 +17,8 @@ class SiteModel(Base):
     created_at: Mapped[CreatedAt]
     # The day from which every roller replacement has been logged.
     observation_start_date: Mapped[date] = mapped_column(server_default=func.current_date())
+    # The number of changes in 90 days from which a station has a high rate of change.
+    high_rate_threshold: Mapped[int] = mapped_column(server_default="3")
     # An archived site leaves phones' site lists, but still accepts their queued records.
     archived_at: Mapped[datetime | None]
 

@@ -5,7 +5,7 @@ from functools import cache
 from typing import Annotated
 from zoneinfo import available_timezones
 
-from pydantic import AfterValidator, StringConstraints
+from pydantic import AfterValidator, Field, StringConstraints
 
 from beltround.core.pagination import Page
 from beltround.core.schemas import STORABLE_TEXT, Schema
@@ -35,11 +35,15 @@ class SiteInput(Schema):
     timezone: Annotated[str, StringConstraints(max_length=64), AfterValidator(_validate_timezone)]
     observation_start_date: date | None = None
     """Defaults to today for a new site, and to the stored date otherwise."""
+    high_rate_threshold: Annotated[int, Field(ge=1, le=90)] | None = None
+    """Defaults to 3 for a new site, and to the stored value otherwise."""
 
 
 class SiteDetail(Site):
     observation_start_date: date
     """The day from which every roller replacement has been logged."""
+    high_rate_threshold: int
+    """The number of changes in 90 days from which a station has a high rate of change."""
     archived_at: datetime | None
 
 

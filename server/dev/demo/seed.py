@@ -2,6 +2,7 @@
 
 import json
 from dataclasses import dataclass
+from datetime import timedelta
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
@@ -10,12 +11,14 @@ from beltround.accounts.access import AuthenticatedUser
 from beltround.accounts.models import Role, UserModel
 from beltround.accounts.passwords import hash_password
 from beltround.alerts.models import AlertRecipientModel
+from beltround.core.dates import get_start_of_today
 from beltround.core.migrations import SERVER_DIRECTORY
 from beltround.core.settings import Settings
 from beltround.sites.models import SiteModel
 from beltround.sites.service import create_conveyor
 from dev.checklists import GUARDS, SHUTDOWN, WEEKLY, Checklist
 from dev.demo.event_history import add_event_history
+from dev.demo.generator import HISTORY_DAYS
 from dev.demo.idler_history import IdlerHistory
 from dev.demo.inspection_history import InspectionHistory
 from dev.factories import add_site, add_template, add_user
@@ -58,6 +61,7 @@ def seed_demo_data_once(session: Session, settings: Settings) -> None:
     if session.scalar(select(UserModel.id).limit(1)):
         return
     mine = add_site(session, "Red Gorge Mine")
+    mine.observation_start_date = get_start_of_today(mine.timezone).date() - timedelta(HISTORY_DAYS)
     quarry = add_site(session, "Saltbush Quarry", "Australia/Adelaide")
     users = _add_users(session, [mine, quarry])
     session.add_all(

@@ -7,7 +7,7 @@ from string import Formatter
 from typing import NamedTuple
 from uuid import uuid4
 
-from tests.support import idlers, records
+from tests.support import analytics, idlers, records
 from tests.support.templates import build_content, build_edit
 
 ROLES = ("technician", "planner", "admin")
@@ -176,4 +176,15 @@ TABLE = {
     "DELETE /alert-recipients/{recipient_id}": Rule(ADMINS),
     "POST /sites/{site_id}/alert-tests": Rule(ADMINS, send_json({})),
     "GET /alert-tests/{alert_test_id}": Rule(ADMINS),
+    # Analytics
+    "GET /sites/{site_id}/overview": Rule(REVIEWERS),
+    "GET /sites/{site_id}/idler-health": Rule(REVIEWERS),
+    "GET /sites/{site_id}/idler-health/high-rate-stations": Rule(REVIEWERS),
+    "GET /sites/{site_id}/idler-health/replacements": Rule(REVIEWERS),
+    "GET /sites/{site_id}/idler-health/replacements/export": Rule(REVIEWERS),
+    "GET /sites/{site_id}/idler-health/faults": Rule(REVIEWERS),
+    "GET /sites/{site_id}/part-life": Rule(REVIEWERS),
+    "GET /sites/{site_id}/change-out-list": Rule(REVIEWERS),
+    "GET /sites/{site_id}/change-out-list/export": Rule(REVIEWERS),
+    "POST /sites/{site_id}/change-outs": Rule(REVIEWERS, send_json(analytics.build_change_out)),
 }

@@ -1,0 +1,1 @@
+"""Dashboards and the change-out list. `docs/dashboards.md` defines every figure."""

@@ -1,0 +1,1 @@
+"""The rollers to change at a shutdown, and their bulk replacement."""

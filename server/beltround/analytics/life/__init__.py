@@ -1,0 +1,1 @@
+"""Part life: survival analysis of each part number."""
