@@ -18,6 +18,10 @@ from beltround.idlers.router import router as idlers_router
 from beltround.inspection_templates.router import router as templates_router
 from beltround.inspections.router import router as inspections_router
 from beltround.photos.router import router as photos_router
+from beltround.register.part_router import router as parts_router
+from beltround.register.roller_router import router as rollers_router
+from beltround.register.router import router as register_router
+from beltround.register_import.router import router as register_import_router
 from beltround.sites.router import router as sites_router
 from beltround.sync.router import router as sync_router
 
@@ -40,6 +44,10 @@ api_router.include_router(accounts_router)
 api_router.include_router(alerts_router)
 api_router.include_router(health_router)
 api_router.include_router(sites_router)
+api_router.include_router(register_router)
+api_router.include_router(register_import_router)
+api_router.include_router(rollers_router)
+api_router.include_router(parts_router)
 api_router.include_router(templates_router)
 api_router.include_router(users_router)
 api_router.include_router(portal_events_router)
@@ -50,8 +58,9 @@ def build_openapi_document() -> dict[str, Any]:
     document = get_openapi(title="Beltround API", version="1.0.0", routes=api_router.routes)
     for path_item in document["paths"].values():
         for operation in path_item.values():
-            for status_range in ERROR_STATUS_RANGES:
-                response = operation["responses"][status_range]
+            for status, response in operation["responses"].items():
+                if status[0] not in "45":
+                    continue
                 # FastAPI files an extra response's model under the route's own media type.
                 response["content"] = {PROBLEM_MEDIA_TYPE: response["content"]["application/json"]}
     return document

@@ -20,6 +20,7 @@ from beltround.inspections.intake import create_inspection_batcher
 from beltround.live.hub import ChangeHub
 from beltround.live.router import router as live_router
 from beltround.photos.router import UPLOAD_BODY_LIMIT
+from beltround.register_import.router import IMPORT_BODY_LIMIT, IMPORT_PATH_PATTERN
 from beltround.web.assets import mount_assets
 from beltround.web.portal import mount_portal
 
@@ -44,7 +45,8 @@ def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> F
     app.state.oauth_config = oauth_config or build_oauth_config(settings)
 
     register_problem_handlers(app)
-    app.add_middleware(BodyLimitMiddleware, limits_by_path_pattern={"/photos": UPLOAD_BODY_LIMIT})
+    body_limits = {"/photos": UPLOAD_BODY_LIMIT, IMPORT_PATH_PATTERN: IMPORT_BODY_LIMIT}
+    app.add_middleware(BodyLimitMiddleware, limits_by_path_pattern=body_limits)
     # Level 9, the default, takes three times as long for a slightly smaller bundle.
     app.add_middleware(GZipMiddleware, minimum_size=4096, compresslevel=6)
 

@@ -28,6 +28,18 @@ class ErrorCode(StrEnum):
     PHOTO_MISSING = auto()
     DATE_BEFORE_INSTALL = auto()
     DATE_IN_FUTURE = auto()
+    STATION_CODE_IN_USE = auto()
+    SLOT_IN_USE = auto()
+    PART_NUMBER_IN_USE = auto()
+    ROLLER_REPLACED = auto()
+    REPLACEMENT_VOIDED = auto()
+    REPLACEMENT_NOT_LATEST = auto()
+    PART_NOT_IN_CATALOGUE = auto()
+    INVALID_RANGE = auto()
+    REGISTER_TOO_LARGE = auto()
+    REGISTER_UNREADABLE = auto()
+    REGISTER_AMBIGUOUS = auto()
+    REGISTER_INVALID = auto()
     INTERNAL_ERROR = auto()
     UNAVAILABLE = auto()
     CONVEYOR_CODE_IN_USE = auto()
@@ -64,6 +76,27 @@ ERROR_CATALOGUE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.PHOTO_MISSING: (422, "Some photos have not reached the server yet."),
     ErrorCode.DATE_BEFORE_INSTALL: (422, "Date is before install date"),
     ErrorCode.DATE_IN_FUTURE: (422, "Date is in the future"),
+    ErrorCode.STATION_CODE_IN_USE: (
+        409,
+        "This side of the conveyor already has a station with this code.",
+    ),
+    ErrorCode.SLOT_IN_USE: (409, "This station already has a roller in that slot."),
+    ErrorCode.PART_NUMBER_IN_USE: (409, "The catalogue already has this part number."),
+    ErrorCode.ROLLER_REPLACED: (
+        409,
+        "A logged replacement set this roller's part and date. To correct them, void it.",
+    ),
+    ErrorCode.REPLACEMENT_VOIDED: (409, "This replacement has been voided."),
+    ErrorCode.REPLACEMENT_NOT_LATEST: (409, "Only a roller's latest replacement can be voided."),
+    ErrorCode.PART_NOT_IN_CATALOGUE: (422, "This part is not in the catalogue."),
+    ErrorCode.INVALID_RANGE: (
+        422,
+        "The two codes must differ only in their number, like C-0001 and C-2600.",
+    ),
+    ErrorCode.REGISTER_TOO_LARGE: (413, "This file is too large. The limit is 50 MB."),
+    ErrorCode.REGISTER_UNREADABLE: (422, "This file cannot be read as a register."),
+    ErrorCode.REGISTER_AMBIGUOUS: (422, "This file can be read in more than one way."),
+    ErrorCode.REGISTER_INVALID: (422, "Some rows of this file have errors."),
     ErrorCode.INTERNAL_ERROR: (500, "Something went wrong on the server. Try again shortly."),
     ErrorCode.UNAVAILABLE: (503, "The server is not available right now. Try again shortly."),
     ErrorCode.CONVEYOR_CODE_IN_USE: (409, "Another conveyor of this site has this code."),

@@ -29,8 +29,8 @@ class Problem(Schema):
     """The photos to upload again, when the code is `photo_missing`."""
 
 
-def build_problem_response(error: ApiError) -> Response:
-    problem = Problem(
+def build_problem(error: ApiError) -> Problem:
+    return Problem(
         type="about:blank",
         title=HTTPStatus(error.status_code).phrase,
         status=error.status_code,
@@ -38,6 +38,10 @@ def build_problem_response(error: ApiError) -> Response:
         detail=error.detail,
         photo_ids=error.photo_ids,
     )
+
+
+def build_problem_response(error: ApiError) -> Response:
+    problem = build_problem(error)
     return Response(problem.model_dump_json(), error.status_code, error.headers, PROBLEM_MEDIA_TYPE)
 
 

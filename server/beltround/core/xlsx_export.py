@@ -13,6 +13,8 @@ from openpyxl import Workbook
 from openpyxl.cell import WriteOnlyCell
 from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
+from openpyxl.worksheet.datavalidation import DataValidation
+from openpyxl.xml.constants import MAX_ROW
 
 RowT = TypeVar("RowT")
 CellValue = str | int | float | date | None
@@ -32,6 +34,10 @@ class SheetColumn(NamedTuple, Generic[RowT]):
     width: int
     """In characters."""
     get_value: Callable[[RowT], CellValue]
+    number_format: str = "General"
+    """For the cells that a user adds."""
+    choices: Sequence[str] = ()
+    """Offered in a drop-down list."""
 
 
 @dataclass(frozen=True)
@@ -58,7 +64,12 @@ def _write_sheet(worksheet: Any, sheet: Sheet[Any]) -> None:
     worksheet.print_title_rows = "1:1"
     header_cells = []
     for number, (label, column) in enumerate(sheet.columns.items(), 1):
-        worksheet.column_dimensions[get_column_letter(number)].width = column.width
+        letter = get_column_letter(number)
+        worksheet.column_dimensions[letter].width = column.width
+        worksheet.column_dimensions[letter].number_format = column.number_format
+        if column.choices:
+            formula, cells = f'"{",".join(column.choices)}"', f"{letter}2:{letter}{MAX_ROW}"
+            worksheet.data_validations.append(DataValidation("list", formula, sqref=cells))
         header_cells.append(WriteOnlyCell(worksheet, label))
         header_cells[-1].font = Font(bold=True)
     worksheet.append(header_cells)

@@ -58,3 +58,19 @@ def close_fault_events(
 
 def publish_event_change(session: Session, event: EventModel) -> None:
     publish_change(session, Entity.EVENT, event.site_id, [event.id], author_id=event.logged_by_id)
+
+
+def reopen_fault_events(
+    session: Session, fault_ids: Collection[UUID], event_ids: Collection[int]
+) -> None:
+    """Undo `close_fault_events` for those of `event_ids` that belong to the faults."""
+    events = session.scalars(
+        select(EventModel)
+        .where(EventModel.id.in_(event_ids), EventModel.source_id.in_(fault_ids))
+        .order_by(EventModel.id)
+        .with_for_update()
+    ).all()
+    for event in events:
+        event.status = EventStatus.ACKNOWLEDGED if event.acknowledged_at else EventStatus.OPEN
+        event.closed_at = event.closed_by_id = event.closed_note = None
+        publish_event_change(session, event)

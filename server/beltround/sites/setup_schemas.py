@@ -65,6 +65,7 @@ class SetupProgress(Schema):
 
     conveyor_count: int
     template_count: int
+    roller_count: int
     technician_count: int
     recipient_count: int
 

@@ -7,7 +7,7 @@ from string import Formatter
 from typing import NamedTuple
 from uuid import uuid4
 
-from tests.support import analytics, idlers, records
+from tests.support import analytics, idlers, records, registers
 from tests.support.templates import build_content, build_edit
 
 ROLES = ("technician", "planner", "admin")
@@ -63,6 +63,18 @@ class SiteResources:
         return photo_id
 
     @cached_property
+    def station_id(self):
+        return idlers.get_roller(self.admin)["stationId"]
+
+    @cached_property
+    def part_id(self):
+        return registers.find_part(self.admin, idlers.PART_NUMBER)["id"]
+
+    @cached_property
+    def replacement_id(self):
+        return idlers.log_replacement(self.author)["id"]
+
+    @cached_property
     def recipient_id(self):
         return self.admin.list_items(f"/sites/{self.site_id}/alert-recipients")[0]["id"]
 
@@ -88,6 +100,10 @@ def send_site_id(resources):
 
 def send_photo(_resources):
     return {"data": {"id": str(uuid4())}, "files": {"file": records.encode_image((8, 8))}}
+
+
+def send_register(_resources):
+    return {"files": {"file": registers.build_csv()}}
 
 
 def build_invitation(_resources):
@@ -117,6 +133,33 @@ TABLE = {
     "POST /fault-clearances": Rule(ALL_ROLES, send_json(idlers.build_clearance)),
     "POST /replacements": Rule(ALL_ROLES, send_json(idlers.build_replacement)),
     "GET /rollers/{roller_id}/history": Rule(ALL_ROLES),
+    # Register and catalogue
+    "GET /sites/{site_id}/register": Rule(REVIEWERS),
+    "GET /sites/{site_id}/register/export": Rule(REVIEWERS),
+    "GET /sites/{site_id}/register/template": Rule(ADMINS),
+    "POST /sites/{site_id}/register-imports": Rule(ADMINS, send_register),
+    "GET /sites/{site_id}/stations": Rule(REVIEWERS),
+    "POST /conveyors/{conveyor_id}/stations": Rule(ADMINS, send_json(registers.STATION)),
+    "POST /conveyors/{conveyor_id}/station-ranges": Rule(ADMINS, send_json(registers.RANGE)),
+    "GET /stations/{station_id}": Rule(REVIEWERS),
+    "PUT /stations/{station_id}": Rule(ADMINS, send_json(registers.STATION)),
+    "POST /stations/{station_id}/archive": Rule(ADMINS),
+    "POST /stations/{station_id}/restore": Rule(ADMINS),
+    "POST /stations/{station_id}/rollers": Rule(ADMINS, send_json(registers.ROLLER)),
+    "GET /rollers/{roller_id}": Rule(REVIEWERS),
+    "PUT /rollers/{roller_id}": Rule(ADMINS, send_json(registers.ROLLER)),
+    "POST /rollers/{roller_id}/archive": Rule(ADMINS),
+    "POST /rollers/{roller_id}/restore": Rule(ADMINS),
+    "GET /sites/{site_id}/replacement-conflicts": Rule(REVIEWERS),
+    "POST /replacements/{replacement_id}/confirm": Rule(REVIEWERS),
+    "POST /replacements/{replacement_id}/void": Rule(REVIEWERS),
+    "GET /sites/{site_id}/parts": Rule(REVIEWERS),
+    "GET /sites/{site_id}/unknown-parts": Rule(ADMINS),
+    "POST /sites/{site_id}/parts": Rule(ADMINS, send_json(registers.PART)),
+    "PUT /parts/{part_id}": Rule(ADMINS, send_json(registers.PART)),
+    "POST /parts/{part_id}/matches": Rule(ADMINS, send_json({"partNumber": "RS152"})),
+    "POST /parts/{part_id}/archive": Rule(ADMINS),
+    "POST /parts/{part_id}/restore": Rule(ADMINS),
     # Events
     "GET /me/events": Rule(ALL_ROLES, send_site_id),
     "GET /events/{event_id}": Rule(ALL_ROLES),

@@ -1,0 +1,1 @@
+"""The idler register, the parts catalogue and the review of replacements, for the portal."""

@@ -1,0 +1,58 @@
+"""Recognises column headers."""
+
+import re
+
+from beltround.register_import.schemas import RegisterField
+from beltround.register_import.tables import Cell
+
+FIELD_LABELS = {
+    RegisterField.CONVEYOR: "conveyor",
+    RegisterField.STATION: "station",
+    RegisterField.CHAINAGE_M: "chainage in metres",
+    RegisterField.POSITION: "position",
+    RegisterField.SLOT: "slot",
+    RegisterField.PART_NUMBER: "part number",
+    RegisterField.ITEM_NUMBER: "item number",
+    RegisterField.DIAMETER_MM: "diameter in millimetres",
+    RegisterField.LENGTH_MM: "length in millimetres",
+    RegisterField.BEARING: "bearing",
+    RegisterField.RATED_LIFE_DAYS: "rated life in days",
+    RegisterField.INSTALLED_AT: "install date",
+}
+REQUIRED_FIELDS = tuple(RegisterField)[:6]
+
+_NUMBER = "(no|nr|num|number|code|id|ref|tag)?"
+_MILLIMETRES = "(in(?=m))?(mm|millimetres|millimeters)?"
+# These match a header without its spaces and punctuation. One with another unit matches none.
+_PATTERNS = {
+    RegisterField.CONVEYOR: f"(conveyor|conveyer|conv|cv|belt){_NUMBER}",
+    RegisterField.STATION: f"((idler)?(station|stn|frame)|idlerset|idler){_NUMBER}",
+    RegisterField.CHAINAGE_M: "(chainage|ch|distance|distancefromtail)(in(?=m))?(m|metres|meters)?",
+    RegisterField.POSITION: "(station|idler|frame)?position|pos|strand|(station|idler|frame)type",
+    RegisterField.SLOT: "(roller|roll)?(slot|side)|(roller|roll)(position|pos)",
+    RegisterField.PART_NUMBER: f"(roller)?part{_NUMBER}|pn",
+    RegisterField.ITEM_NUMBER: f"(site)?(item|stock){_NUMBER}|(material|sap)(no|number|code)|sku",
+    RegisterField.DIAMETER_MM: f"(roller|shell)?(diameter|diam|dia|od|ø){_MILLIMETRES}",
+    RegisterField.LENGTH_MM: f"(roller|shell|face)?(length|len){_MILLIMETRES}",
+    RegisterField.BEARING: f"(bearings?|brg)(type|size|{_NUMBER})",
+    RegisterField.RATED_LIFE_DAYS: "(rated|design|expected)?life(in(?=d))?(days|d)?",
+    RegisterField.INSTALLED_AT: "(date(of)?)?(install|installed|installation|fitted)(at|on|date)?"
+    "(yyyymmdd|ddmmyyyy|mmddyyyy)?",
+}
+_UNUSED_HEADER = re.compile("comments?|notes?|remarks?|description|status|condition|unnamed")
+
+
+def match_field(header: Cell) -> RegisterField | None:
+    normalized_header = _normalize_header(header)
+    return next(
+        (field for field, text in _PATTERNS.items() if re.fullmatch(text, normalized_header)), None
+    )
+
+
+def is_unused_header(header: Cell) -> bool:
+    """Whether the column plainly holds nothing that the register stores."""
+    return _UNUSED_HEADER.fullmatch(_normalize_header(header)) is not None
+
+
+def _normalize_header(header: Cell) -> str:
+    return "".join(filter(str.isalnum, str(header)[:100].casefold()))
