@@ -22,6 +22,7 @@ from beltround.register.part_router import router as parts_router
 from beltround.register.roller_router import router as rollers_router
 from beltround.register.router import router as register_router
 from beltround.register_import.router import router as register_import_router
+from beltround.schedules.router import router as schedules_router
 from beltround.sites.router import router as sites_router
 from beltround.sync.router import router as sync_router
 
@@ -52,6 +53,7 @@ api_router.include_router(templates_router)
 api_router.include_router(users_router)
 api_router.include_router(portal_events_router)
 api_router.include_router(analytics_router)
+api_router.include_router(schedules_router)
 
 
 def build_openapi_document() -> dict[str, Any]:

@@ -115,6 +115,7 @@ export function createEvent(overrides: Partial<SiteEvent> = {}): SiteEvent {
     closedByName: null,
     closedNote: null,
     notifiedAt: null,
+    repeatCount: 0,
     alert: { state: 'pending', recipientCount: 2, sentCount: 1, deliveryCount: 4 },
     ...overrides,
   };

@@ -37,7 +37,9 @@ class Finding:
     comment: str | None
     photo_ids: Sequence[UUID]
     station_id: int | None = None
+    template_id: int | None = None
     question_id: str | None = None
+    question_section: str | None = None
     question_text: str | None = None
     choice_label: str | None = None
 

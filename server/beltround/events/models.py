@@ -2,7 +2,7 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ForeignKey, Index, Uuid
+from sqlalchemy import ARRAY, BigInteger, ForeignKey, Index, Uuid, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from beltround.core.database import Base, PrimaryKey
@@ -33,6 +33,11 @@ class EventModel(Base):
         Index(None, "site_id", "created_at", "id"),
         Index(None, "site_id", "status", "closed_at"),
         Index(None, "logged_by_id", "created_at", "id"),
+        Index(
+            None,
+            "conveyor_id",
+            postgresql_where=text("status <> 'closed' AND question_id IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -52,8 +57,10 @@ class EventModel(Base):
     comment: Mapped[str | None]
     photo_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     station_id: Mapped[int | None] = mapped_column(ForeignKey("idler_stations.id"))
-    # These three are null unless the source is an inspection answer.
+    # These five are null unless the source is an inspection answer.
+    template_id: Mapped[int | None] = mapped_column(BigInteger)
     question_id: Mapped[str | None]
+    question_section: Mapped[str | None]
     question_text: Mapped[str | None]
     choice_label: Mapped[str | None]
 

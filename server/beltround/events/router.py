@@ -6,8 +6,9 @@ from beltround.accounts.access import REVIEWER_ROLES
 from beltround.accounts.caller import CallerDep
 from beltround.core.pagination import PageRequestDep
 from beltround.core.schemas import Id
-from beltround.events import service
+from beltround.events import repeats, service
 from beltround.events.models import EventPriority, EventStatus
+from beltround.events.repeats import EventRepeats
 from beltround.events.schemas import Event, EventClose, EventCounts, EventPage
 from beltround.sites.schemas import SiteIdQuery
 
@@ -44,6 +45,12 @@ def count_events(site_id: Annotated[Id, Query(alias="siteId")], caller: CallerDe
 def get_event(event_id: Id, caller: CallerDep) -> Event:
     with caller.begin() as (session, user):
         return service.get_event(session, user, event_id)
+
+
+@router.get("/events/{event_id}/repeats")
+def list_event_repeats(event_id: Id, caller: CallerDep) -> EventRepeats:
+    with caller.begin(REVIEWER_ROLES, is_snapshot=True) as (session, user):
+        return repeats.list_repeats(session, user, event_id)
 
 
 @router.post("/events/{event_id}/acknowledge")

@@ -81,6 +81,8 @@ class Event(Schema):
     closed_note: str | None
     notified_at: datetime | None
     alert: EventAlert
+    repeat_count: int = 0
+    """Other unclosed events of this question and conveyor. Counted in planners' lists only."""
 
 
 class EventPage(Page[Event]):

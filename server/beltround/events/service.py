@@ -1,7 +1,8 @@
 from collections.abc import Collection
 from datetime import UTC, datetime
+from typing import Any
 
-from sqlalchemy import ColumnElement, func, or_, select
+from sqlalchemy import Select, func, or_, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
@@ -11,6 +12,7 @@ from beltround.core.pagination import Keyset, PageRequest
 from beltround.core.schemas import Id, Timestamp
 from beltround.events.models import EventModel, EventPriority, EventStatus
 from beltround.events.queries import build_event, load_event, select_events
+from beltround.events.repeat_matching import build_repeat_count
 from beltround.events.schemas import Event, EventCounts, EventPage
 from beltround.events.transitions import mark_acknowledged, mark_closed
 from beltround.sites.service import get_site
@@ -31,14 +33,16 @@ def list_events(
         filters.append(EventModel.status.in_(set(statuses)))
     if priority:
         filters.append(EventModel.priority == priority)
-    return _fetch_event_page(session, filters, page)
+    query = select_events().add_columns(build_repeat_count()).where(*filters)
+    return _fetch_event_page(session, query, page)
 
 
 def list_own_events(
     session: Session, user: AuthenticatedUser, site_id: int | None, page: PageRequest
 ) -> EventPage:
     site_filter = user.restrict_to_sites(EventModel.site_id, site_id)
-    return _fetch_event_page(session, [site_filter, EventModel.logged_by_id == user.id], page)
+    query = select_events().where(site_filter, EventModel.logged_by_id == user.id)
+    return _fetch_event_page(session, query, page)
 
 
 def count_events(session: Session, user: AuthenticatedUser, site_id: int) -> EventCounts:
@@ -90,7 +94,7 @@ def _lock_event(session: Session, user: AuthenticatedUser, event_id: int) -> Eve
 
 
 def _fetch_event_page(
-    session: Session, filters: list[ColumnElement[bool]], page: PageRequest
+    session: Session, query: Select[*tuple[Any, ...]], page: PageRequest
 ) -> EventPage:
-    rows, next_cursor = NEWEST_FIRST.fetch_page(session, select_events().where(*filters), page)
+    rows, next_cursor = NEWEST_FIRST.fetch_page(session, query, page)
     return EventPage(items=[build_event(row) for row in rows], next_cursor=next_cursor)

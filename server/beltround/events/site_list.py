@@ -17,6 +17,7 @@ from beltround.core.sorting import CountedPage, SortDirection, SortOrder
 from beltround.core.text import SearchQuery, build_search_filter
 from beltround.events.models import EventModel, EventPriority, EventStatus
 from beltround.events.queries import build_event, select_events
+from beltround.events.repeat_matching import build_repeat_count
 from beltround.events.schemas import Event
 from beltround.idlers.models import IdlerStationModel
 from beltround.sites.models import ConveyorModel, SiteModel
@@ -104,6 +105,7 @@ def list_site_events(
     order = list_query.build_order()
     id_rows, next_cursor = order.fetch_page(session, id_query, page)
     query = select_events().where(EventModel.id.in_(row.id for row in id_rows))
+    query = query.add_columns(build_repeat_count())
     return SiteEventPage(
         items=[build_event(row) for row in session.execute(order.sort_query(query))],
         next_cursor=next_cursor,

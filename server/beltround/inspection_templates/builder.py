@@ -77,6 +77,7 @@ def copy_to_conveyors(
     # Sites are locked in id order, so that concurrent copies cannot deadlock.
     for conveyor in sorted(conveyors, key=lambda conveyor: (conveyor.site_id, conveyor.id)):
         template = service.create_template(session, conveyor)
+        template.interval_days = source.interval_days
         copy_ids.append(template.id)
         if source.current_version:
             service.publish_version(session, template, content.name, build_questions(content))

@@ -79,6 +79,7 @@ class TemplateSummary(Schema):
     current_version: int
     """0 until the first version is published."""
     question_count: int
+    interval_days: int | None
     has_draft: bool
     updated_at: datetime
     retired_at: datetime | None

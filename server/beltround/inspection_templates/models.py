@@ -21,6 +21,10 @@ class TemplateModel(Base):
     revision: Mapped[int] = mapped_column(BigInteger)
     # Counts the builder's saves, so that a stale editor cannot overwrite a newer one unawares.
     edit_count: Mapped[int] = mapped_column(server_default="0")
+    # Null for a template that is never due. It applies to every version.
+    interval_days: Mapped[int | None]
+    # When the interval was last changed, or the template first published or last restored.
+    scheduled_at: Mapped[CreatedAt]
 
 
 class TemplateDraftModel(Base):

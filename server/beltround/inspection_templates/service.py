@@ -78,6 +78,8 @@ def publish_version(
     # Read again under the site's lock: another version may have been published meanwhile.
     session.refresh(template, ["current_version"])
     template.current_version += 1
+    if template.current_version == 1:
+        template.scheduled_at = datetime.now(UTC)
     session.add(
         TemplateVersionModel(
             template_id=template.id,
@@ -96,4 +98,6 @@ def retire_template(session: Session, template: TemplateModel) -> None:
 
 def restore_template(session: Session, template: TemplateModel) -> None:
     template.revision = advance_revision(session, template.site_id)
+    if template.retired_at:
+        template.scheduled_at = datetime.now(UTC)
     template.retired_at = None

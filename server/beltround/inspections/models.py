@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKey, ForeignKeyConstraint, Index
+from sqlalchemy import BigInteger, Computed, ForeignKey, ForeignKeyConstraint, Index
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -18,6 +18,7 @@ class InspectionModel(Base):
         ),
         Index(None, "technician_id", "submitted_at", "id"),
         Index(None, "site_id", "received_at", "id"),
+        Index(None, "template_id", "done_at"),
     )
 
     id: Mapped[UUID] = mapped_column(primary_key=True)
@@ -30,6 +31,15 @@ class InspectionModel(Base):
     started_at: Mapped[datetime]
     submitted_at: Mapped[datetime]
     received_at: Mapped[datetime]
+    # What due dates count from: the phone's time if it is plausible, otherwise the server's.
+    done_at: Mapped[datetime] = mapped_column(
+        Computed(
+            "CASE WHEN submitted_at <= received_at "
+            "AND received_at - submitted_at < '365 days'::interval "
+            "THEN submitted_at ELSE received_at END",
+            persisted=True,
+        )
+    )
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     # A list of `Answer`. Answers never change and are always read with their inspection.

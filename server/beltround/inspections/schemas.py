@@ -7,6 +7,7 @@ from pydantic import Field
 from beltround.core.pagination import Page
 from beltround.core.schemas import MAX_INTEGER, Comment, Id, Latitude, Longitude, Schema, Timestamp
 from beltround.events.models import EventPriority, EventStatus
+from beltround.events.schemas import EventStation
 from beltround.inspection_templates.schemas import MAX_QUESTION_COUNT, Question
 from beltround.photos.schemas import PhotoIds
 
@@ -16,6 +17,8 @@ class Answer(Schema):
     choice_id: str | None
     comment: str | None
     photo_ids: list[UUID]
+    station_id: Id | None = None
+    """A station of the inspected conveyor. Only a corrective or critical answer names one."""
 
 
 # A subclass, so that a response takes the request's answers without validating them again.
@@ -53,10 +56,10 @@ class InspectionContent(Schema):
     started_at: datetime
     lat: float | None
     lng: float | None
-    answers: list[Answer]
 
 
 class Inspection(InspectionContent, InspectionHeader):
+    answers: list[Answer]
     status: Literal["synced"] = "synced"
 
 
@@ -80,7 +83,12 @@ class InspectionEvent(Schema):
     status: EventStatus
 
 
+class AnswerDetail(Answer):
+    station: EventStation | None
+
+
 class InspectionDetail(InspectionContent, InspectionSummary):
+    answers: list[AnswerDetail]
     questions: tuple[Question, ...]
     """The wording of the version that was answered."""
     events: list[InspectionEvent]

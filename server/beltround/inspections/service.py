@@ -14,7 +14,8 @@ from beltround.core.schemas import Timestamp
 from beltround.events.models import EventModel, EventSourceType
 from beltround.inspection_templates.models import TemplateVersionModel
 from beltround.inspections.models import InspectionModel
-from beltround.inspections.schemas import InspectionDetail, InspectionSummaryPage
+from beltround.inspections.schemas import Answer, InspectionDetail, InspectionSummaryPage
+from beltround.inspections.stations import build_answer_details
 from beltround.sites.models import ConveyorModel
 
 NEWEST_FIRST = Keyset(
@@ -57,7 +58,10 @@ def get_inspection(
         )
         .order_by(EventModel.id)
     ).all()
-    return InspectionDetail.model_validate({**row, "events": events})
+    answers = build_answer_details(
+        session, [Answer.model_validate(item) for item in row["answers"]]
+    )
+    return InspectionDetail.model_validate({**row, "answers": answers, "events": events})
 
 
 def select_summaries() -> Select[*tuple[Any, ...]]:

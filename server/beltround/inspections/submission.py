@@ -23,13 +23,15 @@ from beltround.inspection_templates.service import PublishedVersion, load_publis
 from beltround.inspections.answers import SelectedChoice, validate_answers
 from beltround.inspections.models import InspectionModel
 from beltround.inspections.schemas import Inspection, InspectionCreate
+from beltround.inspections.stations import StationsById, load_named_stations, validate_stations
 from beltround.live.changes import Entity, publish_change
 from beltround.photos.service import attach_photos
 from beltround.sites.service import get_site
 
 _SELECT_INSPECTIONS = select(InspectionModel).where(InspectionModel.id == any_(bindparam("ids")))
+_COLUMN_NAMES = [column.name for column in InspectionModel.__table__.columns if not column.computed]
 _INSERT_INSPECTIONS = (
-    build_bulk_insert(InspectionModel, InspectionModel.__table__.columns.keys())
+    build_bulk_insert(InspectionModel, _COLUMN_NAMES)
     .on_conflict_do_nothing()
     .returning(InspectionModel.id)
 )
@@ -83,7 +85,10 @@ def _create_inspections(
     templates = load_published_versions(
         session, {(body.template_id, body.template_version) for _, body, _ in submissions}
     )
-    accepted = [_accept_submission(session, item, templates) for item in submissions]
+    stations = load_named_stations(
+        session, (answer for _, body, _ in submissions for answer in body.answers)
+    )
+    accepted = [_accept_submission(session, item, templates, stations) for item in submissions]
     rows = encode_rows(_build_row(item) for item in accepted)
     inserted_ids = set(session.connection().scalars(_INSERT_INSPECTIONS, rows))
     inserted = [item for item in accepted if item.inspection.id in inserted_ids]
@@ -105,7 +110,10 @@ def _create_inspections(
 
 
 def _accept_submission(
-    session: Session, submission: Submission, templates: Mapping[tuple[int, int], PublishedVersion]
+    session: Session,
+    submission: Submission,
+    templates: Mapping[tuple[int, int], PublishedVersion],
+    stations: StationsById,
 ) -> _AcceptedSubmission:
     user, body, received_at = submission
     template = templates.get((body.template_id, body.template_version))
@@ -117,11 +125,13 @@ def _accept_submission(
         day = format_day(template.retired_at, get_site(session, user, template.site_id).timezone)
         raise ApiError(ErrorCode.TEMPLATE_RETIRED, f"This template was retired on {day}.")
 
-    findings = [
-        _build_finding(selection)
+    selections = [
+        selection
         for selection in validate_answers(template.questions, body.answers)
         if selection.choice.outcome is not Outcome.OK
     ]
+    validate_stations(body, selections, stations)
+    findings = [_build_finding(body.template_id, selection) for selection in selections]
     values = {"site_id": template.site_id, "technician_id": user.id, "received_at": received_at}
     return _AcceptedSubmission(user, Inspection.model_validate(vars(body) | values), findings)
 
@@ -134,7 +144,7 @@ def _build_row(accepted: _AcceptedSubmission) -> dict[str, object]:
     }
 
 
-def _build_finding(selection: SelectedChoice) -> Finding:
+def _build_finding(template_id: int, selection: SelectedChoice) -> Finding:
     question, choice, answer = selection
     subject = question.section or question.text
     separator = " " if subject.endswith(("?", ".", ":")) else ": "
@@ -143,7 +153,10 @@ def _build_finding(selection: SelectedChoice) -> Finding:
         title=f"{subject}{separator}{choice.label}",
         comment=answer.comment,
         photo_ids=answer.photo_ids,
+        station_id=answer.station_id,
+        template_id=template_id,
         question_id=question.id,
+        question_section=question.section,
         question_text=question.text,
         choice_label=choice.label,
     )

@@ -23,6 +23,7 @@ class Entity(StrEnum):
     EVENT = auto()
     INSPECTION = auto()
     BUNDLE = auto()
+    INSPECTION_STATUS = auto()
 
 
 class Change(Schema):

@@ -12,7 +12,7 @@ from starlette.concurrency import run_in_threadpool
 from beltround.accounts.access import REVIEWER_ROLES, AuthenticatedUser
 from beltround.accounts.caller import Caller
 from beltround.core.errors import ApiError, ErrorCode
-from beltround.live.changes import Change
+from beltround.live.changes import Change, Entity
 
 # Past this backlog, a slow client is told to refetch everything instead.
 MAX_PENDING_CHANGE_COUNT = 500
@@ -29,7 +29,9 @@ class Subscription:
 
     def receive_change(self, change: Change) -> None:
         if not self._can_hear(change):
-            return
+            change = _redact_change(change)
+            if not self._can_hear(change) or change in self._pending_changes:
+                return
         if len(self._pending_changes) >= MAX_PENDING_CHANGE_COUNT:
             self.request_resync()
             return
@@ -85,3 +87,11 @@ class Subscription:
         if user is None or change.site_id not in user.site_ids:
             return False
         return user.role in REVIEWER_ROLES or change.author_id in (None, user.id)
+
+
+def _redact_change(change: Change) -> Change:
+    """Another author's record may change due dates and open findings, which everyone sees."""
+    site_id = change.site_id
+    return Change(
+        entity=Entity.INSPECTION_STATUS, site_id=site_id, ids=[str(site_id)], author_id=None
+    )

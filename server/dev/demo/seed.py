@@ -16,7 +16,7 @@ from beltround.core.migrations import SERVER_DIRECTORY
 from beltround.core.settings import Settings
 from beltround.sites.models import SiteModel
 from beltround.sites.service import create_conveyor
-from dev.checklists import GUARDS, SHUTDOWN, WEEKLY, Checklist
+from dev.checklists import DAILY, GUARDS, SHUTDOWN, WEEKLY, Checklist
 from dev.demo.event_history import add_event_history
 from dev.demo.generator import HISTORY_DAYS
 from dev.demo.idler_history import IdlerHistory
@@ -50,10 +50,10 @@ class DemoConveyor:
 CONVEYORS = [
     DemoConveyor("CV-101", "Primary crusher discharge", [WEEKLY, SHUTDOWN], 0),
     DemoConveyor("CV-204", "Overland to stockyard", [WEEKLY, GUARDS], 9),
-    DemoConveyor("CV-310", "Stockyard stacker feed", [WEEKLY], 1),
+    DemoConveyor("CV-310", "Stockyard stacker feed", [WEEKLY, DAILY], 1),
     DemoConveyor("CV-402", "Train load-out", [WEEKLY, GUARDS], 3),
 ]
-INTERVAL_DAYS = {WEEKLY.name: 7, GUARDS.name: 28, SHUTDOWN.name: 91}
+INTERVAL_DAYS = {DAILY.name: 1, WEEKLY.name: 7, GUARDS.name: 28, SHUTDOWN.name: 91}
 
 
 def seed_demo_data_once(session: Session, settings: Settings) -> None:
@@ -77,10 +77,13 @@ def seed_demo_data_once(session: Session, settings: Settings) -> None:
         conveyor = create_conveyor(session, mine.id, definition.code, definition.name)
         idler_history.add_idlers(conveyor)
         for checklist in definition.checklists:
+            template = add_template(session, conveyor, checklist)
+            template.interval_days = INTERVAL_DAYS[checklist.name]
+            template.scheduled_at -= timedelta(days=HISTORY_DAYS)
             history.add_inspections(
-                add_template(session, conveyor, checklist),
+                template,
                 checklist,
-                interval_days=INTERVAL_DAYS[checklist.name],
+                interval_days=template.interval_days,
                 offset_days=definition.days_since_last_inspection,
             )
     add_event_history(session, users[Role.PLANNER].id)

@@ -3,7 +3,7 @@ from sqlalchemy import update
 
 from beltround.events.models import EventModel
 from tests.support.environment import PUBLIC_URL
-from tests.support.idlers import log_fault
+from tests.support.idlers import get_roller, log_fault
 from tests.support.records import create_event
 
 
@@ -87,3 +87,10 @@ def test_fault_alert_names_the_station_and_chainage(technician, deliver_alerts, 
     assert expected_text in sms_gateway.requests[0].fields["body"]
     assert "Station: C-0001 (carry) at 1.2 m" in get_body(inbox, "plain")
     assert "Roller: Centre · RS-152-530-6306" in get_body(inbox, "plain")
+
+
+def test_alert_names_the_station_of_an_answer(technician, deliver_alerts, sms_gateway, inbox):
+    create_event(technician, "critical", stationId=get_roller(technician)["stationId"])
+    deliver_alerts()
+    assert "CV-101, C-0001 (carry) at 1.2 m" in sms_gateway.requests[0].fields["body"]
+    assert "Station: C-0001 (carry) at 1.2 m" in get_body(inbox, "plain")

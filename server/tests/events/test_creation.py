@@ -65,6 +65,7 @@ def test_event_describes_its_answer(technician, planner, site):
         "closedByName": None,
         "closedNote": None,
         "notifiedAt": None,
+        "repeatCount": 0,
         "alert": {"state": "not_required", "recipientCount": 0, "sentCount": 0, "deliveryCount": 0},
     }
 

@@ -54,7 +54,7 @@ def test_detail_has_answers_and_current_event_statuses(technician, planner):
     [event] = planner.list_items("/events")
     planner.post(f"/events/{event['id']}/acknowledge")
     detail = technician.get(f"/inspections/{inspection['id']}").json()
-    assert detail["answers"] == inspection["answers"]
+    assert detail["answers"] == [answer | {"station": None} for answer in inspection["answers"]]
     assert detail["events"] == [
         {"id": event["id"], "questionId": "q1", "priority": "corrective", "status": "acknowledged"}
     ]

@@ -62,10 +62,24 @@ def test_technician_hears_when_their_event_changes(technician, planner, settings
         assert websocket.receive_json() == build_message("event", site, event["id"])
 
 
-def test_technician_does_not_hear_of_another_author(technician, second_technician, database, site):
+def test_technician_hears_no_id_of_another_author(technician, second_technician, database, site):
     with connect_as(technician) as websocket:
-        create_event(second_technician)
+        submit_inspection(second_technician)
+        assert websocket.receive_json() == build_message("inspection_status", site, site.site_id)
         assert_heard_nothing(websocket, database, site)
+
+
+def test_technician_hears_that_another_authors_event_closed(technician, planner, site):
+    event = create_event(planner)
+    with connect_as(technician) as websocket:
+        planner.post(f"/events/{event['id']}/close", {"note": "Done"})
+        assert websocket.receive_json() == build_message("inspection_status", site, site.site_id)
+
+
+def test_technician_hears_of_a_new_interval(technician, admin, site):
+    with connect_as(technician) as websocket:
+        admin.put(f"/templates/{site.template_id}/interval", {"intervalDays": 7})
+        assert websocket.receive_json() == build_message("inspection_status", site, site.site_id)
 
 
 def test_planner_does_not_hear_of_another_site(technician, other_planner, database, other_site):

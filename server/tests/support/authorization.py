@@ -205,6 +205,11 @@ TABLE = {
     "POST /templates/{template_id}/copies": Rule(
         ADMINS, send_json(lambda resources: {"conveyorIds": [resources.conveyor_id]})
     ),
+    # Due dates and open findings
+    "PUT /templates/{template_id}/interval": Rule(ADMINS, send_json({"intervalDays": 7})),
+    "GET /sites/{site_id}/inspection-status": Rule(ALL_ROLES),
+    "GET /sites/{site_id}/schedule": Rule(REVIEWERS),
+    "GET /events/{event_id}/repeats": Rule(REVIEWERS),
     # Users
     "GET /sites/{site_id}/users": Rule(ADMINS),
     "POST /sites/{site_id}/users": Rule(ADMINS, send_json(build_invitation)),

@@ -9,7 +9,7 @@ from PIL import Image
 def build_answer(question_id, outcome, **fields):
     choice_id = f"{question_id}-{outcome}" if outcome else None
     answer = {"questionId": question_id, "choiceId": choice_id, "comment": None, "photoIds": []}
-    return answer | fields
+    return answer | {"stationId": None} | fields
 
 
 def build_answers(first_outcome="ok", second_outcome="ok", **first_answer_fields):

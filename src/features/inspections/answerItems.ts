@@ -1,4 +1,4 @@
-import type { Choice, InspectionDetail, Question } from '../../shared/api/types';
+import type { AnswerDetail, Choice, EventStation, Question } from '../../shared/api/types';
 
 export interface AnswerItem {
   questionIndex: number;
@@ -6,13 +6,11 @@ export interface AnswerItem {
   choice: Choice | null;
   comment: string | null;
   photoIds: string[];
+  station: EventStation | null;
 }
 
 /** One item for each question, answered or not. */
-export function buildAnswerItems(
-  questions: Question[],
-  answers: InspectionDetail['answers'],
-): AnswerItem[] {
+export function buildAnswerItems(questions: Question[], answers: AnswerDetail[]): AnswerItem[] {
   const answersByQuestionId = new Map(answers.map((answer) => [answer.questionId, answer]));
   return questions.map((question, questionIndex) => {
     const answer = answersByQuestionId.get(question.id);
@@ -22,6 +20,7 @@ export function buildAnswerItems(
       choice: question.choices.find((choice) => choice.id === answer?.choiceId) ?? null,
       comment: answer?.comment ?? null,
       photoIds: answer?.photoIds ?? [],
+      station: answer?.station ?? null,
     };
   });
 }

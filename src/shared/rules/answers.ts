@@ -1,4 +1,4 @@
-import type { Choice, Outcome, Question } from '../api/types';
+import type { Choice, EventPriority, Outcome, Question } from '../api/types';
 import type { DraftAnswer, DraftAnswers } from '../database/schema';
 
 export interface AnsweredQuestions {
@@ -24,4 +24,9 @@ export function countMissingRequired({ template, answers }: AnsweredQuestions): 
   return template.questions.filter(
     (question) => question.required && !findChoice(question, answers[question.id]),
   ).length;
+}
+
+/** True for a corrective or critical choice. */
+export function isFinding(choice: Choice | null): choice is Choice & { outcome: EventPriority } {
+  return choice !== null && choice.outcome !== 'ok';
 }

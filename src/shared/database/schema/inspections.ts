@@ -1,10 +1,12 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Conveyor, Template } from '../../api/types';
+import type { Conveyor, EventStation, Template } from '../../api/types';
 
 export interface DraftAnswer {
   choiceId: string | null;
   comment: string;
+  /** A copy, which outlives the station's removal. Sent only while the choice is a finding. */
+  station?: EventStation | null;
 }
 
 /** Keyed by question id. */

@@ -1,4 +1,4 @@
-import type { InspectionDetail } from '../../api/types';
+import type { AnswerDetail } from '../../api/types';
 import {
   deleteInspection,
   findInspection,
@@ -6,6 +6,7 @@ import {
 } from '../../database/repositories/inspectionRepository';
 import { getFieldPhotoIds } from '../../database/repositories/photoRepository';
 import type { InspectionRow, PhotoRow } from '../../database/schema';
+import { findChoice, isFinding } from '../../rules/answers';
 import { postInspection } from '../../services/inspectionApi';
 import type { RecordHandler } from './RecordHandler';
 
@@ -13,14 +14,20 @@ import type { RecordHandler } from './RecordHandler';
 export function buildAnswers(
   { template, answers }: InspectionRow,
   photos: PhotoRow[],
-): InspectionDetail['answers'] {
+): AnswerDetail[] {
   return template.questions
-    .map((question) => ({
-      questionId: question.id,
-      choiceId: answers[question.id]?.choiceId ?? null,
-      comment: answers[question.id]?.comment.trim() || null,
-      photoIds: getFieldPhotoIds(photos, question.id),
-    }))
+    .map((question) => {
+      const answer = answers[question.id];
+      const station = isFinding(findChoice(question, answer)) ? (answer?.station ?? null) : null;
+      return {
+        questionId: question.id,
+        choiceId: answer?.choiceId ?? null,
+        comment: answer?.comment.trim() || null,
+        photoIds: getFieldPhotoIds(photos, question.id),
+        stationId: station?.id ?? null,
+        station,
+      };
+    })
     .filter((answer) => answer.choiceId ?? answer.comment ?? answer.photoIds.length > 0);
 }
 
@@ -37,7 +44,7 @@ export const inspectionHandler: RecordHandler = {
       submittedAt: inspection.submittedAt,
       lat: inspection.lat,
       lng: inspection.lng,
-      answers: buildAnswers(inspection, photos),
+      answers: buildAnswers(inspection, photos).map(({ station, ...answer }) => answer),
     });
   },
   reopenRecord: revertToDraft,

@@ -1,0 +1,1 @@
+"""When each template is due, and how often it was done on time."""
