@@ -6,14 +6,19 @@ const typescriptEslint = require('typescript-eslint');
 
 const TEST_FILES = ['test/**', '**/*.test.{ts,tsx}'];
 
-const featureZones = readdirSync(path.join(__dirname, 'src/features')).map(
-  (feature, _, features) => ({
-    target: `./src/features/${feature}`,
-    from: './src/features',
-    except: [`./${feature}`, ...features.map((other) => `./${other}/index.ts`)],
-    message: 'Import another feature through its index.ts.',
-  }),
-);
+/** `shared` imports no feature, and a feature imports another only through its index.ts. */
+function buildLayerZones(root) {
+  const features = readdirSync(path.join(__dirname, root, 'features'));
+  return [
+    { target: `${root}/shared`, from: `${root}/features` },
+    ...features.map((feature) => ({
+      target: `${root}/features/${feature}`,
+      from: `${root}/features`,
+      except: [`./${feature}`, ...features.map((other) => `./${other}/index.ts`)],
+      message: 'Import another feature through its index.ts.',
+    })),
+  ];
+}
 
 module.exports = defineConfig([
   globalIgnores(['server', '**/dist', '**/.expo', '**/generated', 'test-results']),
@@ -33,8 +38,8 @@ module.exports = defineConfig([
         {
           zones: [
             { target: ['./src', './App.tsx', './index.ts'], from: ['./dev', './test'] },
-            { target: ['./src/shared', './src/store'], from: './src/features' },
-            ...featureZones,
+            { target: './src/store', from: './src/features' },
+            ...buildLayerZones('./src'),
           ],
         },
       ],
@@ -47,6 +52,28 @@ module.exports = defineConfig([
         {
           selector: "MemberExpression[object.name='Alert']",
           message: 'Use showDialog.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['portal/src/**/*.{ts,tsx}'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      '@typescript-eslint/no-floating-promises': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: [
+            { target: './portal/src', from: ['./dev', './test'] },
+            {
+              target: './portal/src',
+              from: './src',
+              except: ['./shared/api/generated', './shared/theme/colors.ts'],
+              message: 'The portal takes only the API types and the colour tokens from the app.',
+            },
+            ...buildLayerZones('./portal/src'),
+          ],
         },
       ],
     },

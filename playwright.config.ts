@@ -41,7 +41,7 @@ export default defineConfig({
   webServer: [
     {
       ...serverProcess,
-      command: `${SERVER_COMMAND} drop && ${SERVER_COMMAND} prepare && ${SERVER_COMMAND} api --host 127.0.0.1 --port ${ports.api}`,
+      command: `npm run build:portal && ${SERVER_COMMAND} drop && ${SERVER_COMMAND} prepare && ${SERVER_COMMAND} api --host 127.0.0.1 --port ${ports.api}`,
       url: `${API_URL}/health`,
     },
     { ...serverProcess, command: `${SERVER_COMMAND} worker` },

@@ -7,6 +7,8 @@ import { concurrently } from 'concurrently';
 const API_PORT = 8000;
 const EXPO_PORT = 8081;
 const PREVIEW_PORT = 8082;
+const PORTAL_PORT = 8083;
+const PORTAL_ORIGIN = `http://localhost:${PORTAL_PORT}`;
 const SERVER_COMMAND = 'poetry -C server run python -m dev';
 
 function requireCommand(command: string, failureMessage: string): void {
@@ -38,15 +40,24 @@ const phoneApiUrl = process.env.EXPO_PUBLIC_API_URL ?? `http://${host}:${API_POR
 console.log(`
   Phone (Expo Go)   exp://${host}:${EXPO_PORT}, using the API at ${phoneApiUrl}
   Browser preview   http://localhost:${PREVIEW_PORT}
-  API               http://localhost:${API_PORT}/docs
-  Alerts sent       http://localhost:${API_PORT}/dev/messages
+  Portal            ${PORTAL_ORIGIN}/portal/
+  API               http://localhost:${API_PORT}
+  Messages sent     http://localhost:${API_PORT}/dev/messages
   Test logins       dev/accounts.json
 `);
 
+// Links in alerts and invitations open the portal's dev server, which passes the API's paths on.
+const serverEnv = { PUBLIC_URL: process.env.PUBLIC_URL ?? PORTAL_ORIGIN };
+
 const { result } = concurrently(
   [
-    { name: 'api', command: `${SERVER_COMMAND} api --port ${API_PORT} --reload` },
-    { name: 'worker', command: `${SERVER_COMMAND} worker` },
+    { name: 'api', command: `${SERVER_COMMAND} api --port ${API_PORT} --reload`, env: serverEnv },
+    { name: 'worker', command: `${SERVER_COMMAND} worker`, env: serverEnv },
+    {
+      name: 'portal',
+      command: `npm start --silent --workspace portal -- --port ${PORTAL_PORT} --logLevel warn`,
+      env: { API_URL: `http://127.0.0.1:${API_PORT}` },
+    },
     {
       name: 'preview',
       command: `npm start --silent --workspace dev/preview -- --localhost --port ${PREVIEW_PORT}`,

@@ -4,6 +4,7 @@ import { API_URL, PREVIEW_URL } from './environment';
 import type { Account } from './server';
 
 export interface PhoneSettings {
+  apiUrl?: string;
   fontScale?: number;
   camera?: 'denied';
   library?: 'denied';

@@ -1,6 +1,7 @@
 import { test as base, expect } from '@playwright/test';
 
 import { Phone } from './Phone';
+import { Portal } from './Portal';
 import { createTestSite, type TestSite } from './server';
 
 interface Fixtures {
@@ -8,6 +9,8 @@ interface Fixtures {
   phone: Phone;
   /** A phone with storage and a connection of its own. */
   secondPhone: Phone;
+  /** The portal, in a desktop browser of its own. */
+  portal: Portal;
 }
 
 export const test = base.extend<Fixtures>({
@@ -23,6 +26,14 @@ export const test = base.extend<Fixtures>({
     const context = await browser.newContext({ viewport });
     await provide(new Phone(await context.newPage()));
     await context.close();
+  },
+  portal: async ({ browser }, provide) => {
+    const context = await browser.newContext({ viewport: { width: 1440, height: 900 } });
+    const uncaughtErrors: Error[] = [];
+    context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+    await provide(new Portal(await context.newPage()));
+    await context.close();
+    expect(uncaughtErrors).toEqual([]);
   },
 });
 

@@ -1,0 +1,54 @@
+import { Textarea } from '@mantine/core';
+import { isNotEmpty, useForm } from '@mantine/form';
+
+import type { Schemas, SiteEvent } from '../../../shared/api/types';
+import { FormDialog, Notice } from '../../../shared/components';
+import { formatCount } from '../../../shared/utils/text';
+import { showSuccess } from '../../../shared/utils/toasts';
+import { closeEvents } from '../eventApi';
+
+const MAX_NOTE_LENGTH = 1000;
+
+function describeResult({ closedCount, alreadyClosedCount }: Schemas['EventBulkCloseResult']) {
+  const summary = `${formatCount(closedCount, 'event')} closed`;
+  if (alreadyClosedCount === 0) return summary;
+  return `${summary}. Someone else had already closed ${alreadyClosedCount}, and their note stands.`;
+}
+
+export function CloseEventsDialog(props: { events: SiteEvent[]; onClose: () => void }) {
+  const { events, onClose } = props;
+  const form = useForm({
+    initialValues: { note: '' },
+    validate: { note: isNotEmpty('Write a short note first.') },
+  });
+  const title = events.length === 1 ? 'Close event' : `Close ${events.length} events`;
+  const eventIds = events.map(({ id }) => id);
+  return (
+    <FormDialog
+      title={title}
+      description={events.length === 1 ? events[0]?.title : 'Each event gets the same note.'}
+      form={form}
+      submitLabel={title}
+      save={({ note }) => closeEvents(eventIds, note)}
+      onSaved={(result) => showSuccess(describeResult(result))}
+      onClose={onClose}
+    >
+      <Textarea
+        label="Closing note"
+        placeholder="What was done, or why no work is needed"
+        description={`${form.values.note.length} of 1,000 characters. Closing cannot be undone.`}
+        maxLength={MAX_NOTE_LENGTH}
+        autosize
+        minRows={4}
+        data-autofocus
+        {...form.getInputProps('note')}
+      />
+      {events.some(({ fault }) => fault?.isOpen) && (
+        <Notice tone="corrective">
+          Closing a fault’s event leaves its roller faulty. It stays so until the roller is replaced
+          or the fault is cleared.
+        </Notice>
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,25 @@
+import type { SiteEvent } from '../../../shared/api/types';
+import { Card, Coordinates, FactList } from '../../../shared/components';
+import { useSite } from '../../../shared/session/workspace';
+import { formatChainage, POSITION_LABELS, SLOT_LABELS } from '../../../shared/utils/idlerLabels';
+import { formatConveyor } from '../../../shared/utils/text';
+
+export function EventFacts({ event }: { event: SiteEvent }) {
+  const { station, fault } = event;
+  return (
+    <Card title="Details">
+      <FactList
+        facts={{
+          Site: useSite().name,
+          Conveyor: formatConveyor(event.conveyorCode, event.conveyorName),
+          Station: station && `${station.code} · ${POSITION_LABELS[station.position]}`,
+          Chainage: station && formatChainage(station.chainage),
+          Slot: fault && SLOT_LABELS[fault.slot],
+          Part: fault?.partNumber,
+          Inspection: event.inspection?.templateName,
+          Location: <Coordinates lat={event.lat} lng={event.lng} />,
+        }}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,51 @@
+import { Group } from '@mantine/core';
+
+import type { Schemas } from '../../../shared/api/types';
+import { type Column, OutcomePill, TimeCell, TitleCell } from '../../../shared/components';
+
+type Inspection = Schemas['InspectionSummary'];
+
+function FindingPills({ criticalCount, correctiveCount }: Inspection) {
+  return (
+    <Group gap={6}>
+      {criticalCount > 0 && <OutcomePill outcome="critical" label={`${criticalCount} critical`} />}
+      {correctiveCount > 0 && (
+        <OutcomePill outcome="corrective" label={`${correctiveCount} corrective`} />
+      )}
+      {criticalCount + correctiveCount === 0 && <OutcomePill outcome="ok" label="No findings" />}
+    </Group>
+  );
+}
+
+export const INSPECTION_COLUMNS: Column<Inspection, Schemas['InspectionSort']>[] = [
+  {
+    label: 'Inspection',
+    sortKey: 'template',
+    render: ({ id, templateName, templateVersion }) => (
+      <TitleCell
+        title={templateName}
+        subtitle={`Version ${templateVersion}`}
+        to={`/inspections/${id}`}
+      />
+    ),
+  },
+  {
+    label: 'Conveyor',
+    sortKey: 'conveyor',
+    render: (row) => <TitleCell title={row.conveyorCode} subtitle={row.conveyorName} />,
+  },
+  { label: 'Technician', sortKey: 'technician', render: (row) => row.technicianName },
+  {
+    label: 'Findings',
+    sortKey: 'findings',
+    firstDirection: 'desc',
+    render: (row) => <FindingPills {...row} />,
+  },
+  {
+    label: 'Received',
+    sortKey: 'received',
+    firstDirection: 'desc',
+    isCompact: true,
+    render: (row) => <TimeCell timestamp={row.receivedAt} />,
+  },
+];

@@ -1,0 +1,20 @@
+import { eventsSection } from '../features/events';
+import { inspectionsSection } from '../features/inspections';
+import { recipientsSection } from '../features/recipients';
+import { setupSection } from '../features/setup';
+import { conveyorsSection, sitesSection } from '../features/sites';
+import { templatesSection } from '../features/templates';
+import { usersSection } from '../features/users';
+import type { Section } from '../shared/section';
+
+/** In sidebar order. The first is the home page of a site that is set up. */
+export const sections: [Section, ...Section[]] = [
+  eventsSection,
+  inspectionsSection,
+  conveyorsSection,
+  templatesSection,
+  usersSection,
+  recipientsSection,
+  sitesSection,
+  setupSection,
+];
