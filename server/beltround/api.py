@@ -23,6 +23,7 @@ from beltround.register.roller_router import router as rollers_router
 from beltround.register.router import router as register_router
 from beltround.register_import.router import router as register_import_router
 from beltround.schedules.router import router as schedules_router
+from beltround.reports.router import router as reports_router
 from beltround.sites.router import router as sites_router
 from beltround.sync.router import router as sync_router
 
@@ -50,6 +51,7 @@ api_router.include_router(register_import_router)
 api_router.include_router(rollers_router)
 api_router.include_router(parts_router)
 api_router.include_router(templates_router)
+api_router.include_router(reports_router)
 api_router.include_router(users_router)
 api_router.include_router(portal_events_router)
 api_router.include_router(analytics_router)

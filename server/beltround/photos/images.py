@@ -31,7 +31,7 @@ def decode_photo(file: BinaryIO) -> DecodedPhoto:
             if image.width * image.height > MAX_PIXEL_COUNT:
                 raise ApiError(ErrorCode.PHOTO_TOO_LARGE, PIXEL_LIMIT_DETAIL)
             suffix = ".png" if image.format == "PNG" else ".jpg"
-            return DecodedPhoto(content, suffix, _create_thumbnail(image))
+            return DecodedPhoto(content, suffix, encode_reduced_jpeg(image, THUMBNAIL_SIZE))
     except Image.DecompressionBombError:
         raise ApiError(ErrorCode.PHOTO_TOO_LARGE, PIXEL_LIMIT_DETAIL) from None
     except (OSError, SyntaxError, ValueError):
@@ -39,9 +39,9 @@ def decode_photo(file: BinaryIO) -> DecodedPhoto:
         raise ApiError(ErrorCode.INVALID_PHOTO) from None
 
 
-def _create_thumbnail(image: Image.Image) -> bytes:
+def encode_reduced_jpeg(image: Image.Image, max_size: tuple[int, int]) -> bytes:
     """Decodes all of the pixel data, which is what detects a truncated file."""
-    image.thumbnail(THUMBNAIL_SIZE)
+    image.thumbnail(max_size)
     output = BytesIO()
     ImageOps.exif_transpose(image).convert("RGB").save(output, "JPEG", quality=80)
     return output.getvalue()

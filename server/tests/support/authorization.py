@@ -210,6 +210,10 @@ TABLE = {
     "GET /sites/{site_id}/inspection-status": Rule(ALL_ROLES),
     "GET /sites/{site_id}/schedule": Rule(REVIEWERS),
     "GET /events/{event_id}/repeats": Rule(REVIEWERS),
+    # Reports
+    "GET /inspections/{inspection_id}/report": Rule(ALL_ROLES),
+    "GET /conveyors/{conveyor_id}/station-labels": Rule(REVIEWERS),
+    "GET /conveyors/{conveyor_id}/station-labels/summary": Rule(REVIEWERS),
     # Users
     "GET /sites/{site_id}/users": Rule(ADMINS),
     "POST /sites/{site_id}/users": Rule(ADMINS, send_json(build_invitation)),

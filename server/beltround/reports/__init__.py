@@ -1,0 +1,1 @@
+"""PDF documents: inspection reports and QR label sheets."""

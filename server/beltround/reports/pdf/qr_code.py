@@ -1,0 +1,32 @@
+"""Draws QR codes as vector shapes, which stay sharp on any printer."""
+
+import re
+
+import zxingcpp
+from reportlab.lib.colors import black
+from reportlab.pdfgen.canvas import Canvas
+
+# Level Q still reads with about a quarter of the code under dirt.
+ERROR_CORRECTION_LEVEL = "Q"
+_DARK_RUN = re.compile(b"\x00+")
+
+
+def draw_qr_code(canvas: Canvas, text: str, left: float, bottom: float, size: float) -> None:
+    """`size` includes the blank margin that scanners need."""
+    barcode = zxingcpp.create_barcode(
+        text, zxingcpp.BarcodeFormat.QRCode, ec_level=ERROR_CORRECTION_LEVEL
+    )
+    image = barcode.to_image(scale=1, add_quiet_zones=True)
+    # The stubs omit that `Image` implements the buffer protocol.
+    pixels, width = bytes(image), image.shape[1]  # type: ignore[call-overload]
+    # The margin ends each row's last run, so no run continues into the next row.
+    rectangles = (
+        f"{run.start() % width} {run.start() // width} {len(run[0])} 1 re"
+        for run in _DARK_RUN.finditer(pixels)
+    )
+    canvas.saveState()
+    canvas.transform(size / width, 0, 0, -size / width, left, bottom + size)
+    canvas.setFillColor(black)
+    # PDF operators: ReportLab's path objects format each number, which is many times slower.
+    canvas.addLiteral(" ".join(rectangles) + " f")
+    canvas.restoreState()
