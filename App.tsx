@@ -3,33 +3,26 @@ import './src/shared/i18n';
 import { useFonts } from 'expo-font';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { RootNavigator } from './src/navigation/RootNavigator';
-import { HttpClient } from './src/shared/api/HttpClient';
 import { DialogHost } from './src/shared/components/DialogHost';
 import { ToastHost } from './src/shared/components/toast';
 import type { DeviceServices } from './src/shared/device/DeviceServices';
 import { DeviceContext, SessionManagerContext } from './src/shared/session/contexts';
-import { SessionManager } from './src/shared/session/SessionManager';
+import type { SessionManager } from './src/shared/session/SessionManager';
 import { fontAssets } from './src/shared/theme/fonts';
-import { type Clock, systemClock } from './src/shared/utils/clock';
 import { useAuthStore } from './src/store/useAuthStore';
 
 interface AppProps {
-  apiUrl: string;
   device: DeviceServices;
-  clock?: Clock;
+  sessionManager: SessionManager;
 }
 
-export function App({ apiUrl, device, clock = systemClock }: AppProps) {
-  const [sessionManager] = useState(() => {
-    const httpClient = new HttpClient(apiUrl, device.network.httpAdapter, clock);
-    return new SessionManager({ device, httpClient, clock });
-  });
+export function App({ device, sessionManager }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isRestoring = useAuthStore((state) => state.status === 'restoring');
   const isReady = (areFontsLoaded || fontError !== null) && !isRestoring;

@@ -11,6 +11,7 @@ const PLATFORMS = ['android', 'ios'];
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
+  'CAMERA',
   'INTERNET',
   // Both are limited to Android 12 and earlier, where the camera and the picker need them.
   'READ_EXTERNAL_STORAGE',
@@ -23,6 +24,9 @@ const EXPECTED_IOS_USAGE_KEYS = [
   'NSLocationWhenInUseUsageDescription',
   'NSPhotoLibraryUsageDescription',
 ];
+
+// expo-task-manager adds the first. The background upload runs under the second.
+const EXPECTED_IOS_BACKGROUND_MODES = ['fetch', 'processing'];
 
 interface NativeConfig {
   ios: { infoPlist: Record<string, unknown> };
@@ -60,6 +64,7 @@ function checkPermissions(): void {
   const usageKeys = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   assert.deepEqual(usageKeys.sort(), EXPECTED_IOS_USAGE_KEYS);
   for (const key of usageKeys) assert.match(String(ios.infoPlist[key]), /^Beltround /);
+  assert.deepEqual(ios.infoPlist.UIBackgroundModes, EXPECTED_IOS_BACKGROUND_MODES);
 }
 
 // --no-bytecode: the Hermes compiler has no build for Linux on Arm.

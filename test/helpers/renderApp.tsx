@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../App';
-import { API_URL, type TestPhone } from './TestPhone';
+import type { TestPhone } from './TestPhone';
 
 // The libraries' timers then fire only while Testing Library waits, which it does inside `act`.
 jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
@@ -9,7 +9,7 @@ jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] });
 /** Launches the whole app on `phone`, with whatever it has stored. */
 export async function renderApp(phone: TestPhone) {
   phone.sessionManager.suspend();
-  render(<App apiUrl={API_URL} device={phone.device} clock={phone.clock} />);
+  render(<App device={phone.device} sessionManager={phone.sessionManager} />);
   await screen.findAllByRole('button');
 }
 

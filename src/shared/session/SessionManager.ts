@@ -31,6 +31,11 @@ function setAuthState(state: AuthState): void {
   useAuthStore.setState(state, true);
 }
 
+async function loadActiveUser(): Promise<CurrentUser | null> {
+  const userJson = await AsyncStorage.getItem(ACTIVE_USER_KEY);
+  return userJson === null ? null : (JSON.parse(userJson) as CurrentUser);
+}
+
 function getSelectedSiteId(): string | null {
   const auth = useAuthStore.getState();
   if (auth.status !== 'signedIn') return null;
@@ -40,20 +45,31 @@ function getSelectedSiteId(): string | null {
 /** Starts and ends user sessions. */
 export class SessionManager {
   private closeActiveSession: (() => void) | null = null;
+  private pendingRestore: Promise<void> | null = null;
 
   constructor(private readonly dependencies: SessionDependencies) {}
 
-  /** Needs no network. */
+  /** Needs no network. A session that the background task has opened is kept, with its queue. */
   async restoreSession(): Promise<void> {
-    try {
-      await useSettingsStore.persist.rehydrate();
-      const userJson = await AsyncStorage.getItem(ACTIVE_USER_KEY);
-      if (userJson === null) setAuthState({ status: 'signedOut', expiredUserId: null });
-      else await this.openSession(JSON.parse(userJson) as CurrentUser);
-    } catch (error) {
-      logError(error);
-      setAuthState({ status: 'restoreFailed' });
-    }
+    if (this.closeActiveSession) return;
+    this.pendingRestore ??= this.openStoredSession().finally(() => {
+      this.pendingRestore = null;
+    });
+    await this.pendingRestore;
+  }
+
+  /** Uploads the signed-in user's waiting records, whether or not the app's screens are mounted. */
+  async syncInBackground(): Promise<void> {
+    const user = await loadActiveUser();
+    if (!user) return;
+    const database = await getUserDatabase(this.dependencies.device.sqlite, user.id);
+    const entries = await database.read(listQueueEntries);
+    if (entries.every((entry) => entry.state === 'rejected')) return;
+
+    // While signed out, a stored user belongs to a sign-in or sign-out that is still under way.
+    if (useAuthStore.getState().status !== 'signedOut') await this.restoreSession();
+    const auth = useAuthStore.getState();
+    if (auth.status === 'signedIn') await auth.session.uploadWaitingRecords();
   }
 
   /** Resolves without a session when the user closes the sign-in page. */
@@ -87,6 +103,19 @@ export class SessionManager {
     this.closeActiveSession?.();
     this.closeActiveSession = null;
     setAuthState({ status: 'restoring' });
+  }
+
+  private async openStoredSession(): Promise<void> {
+    try {
+      await useSettingsStore.persist.rehydrate();
+      const user = await loadActiveUser();
+      if (user) await this.openSession(user);
+      else setAuthState({ status: 'signedOut', expiredUserId: null });
+    } catch (error) {
+      logError(error);
+      this.suspend();
+      setAuthState({ status: 'restoreFailed' });
+    }
   }
 
   private async openSession(user: CurrentUser): Promise<void> {

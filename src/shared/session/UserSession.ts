@@ -82,6 +82,13 @@ export class UserSession {
     await Promise.all([this.connection.probe(), this.refreshFromServer()]);
   }
 
+  /** Tries each waiting record now, and resolves when none is uploading any more. */
+  async uploadWaitingRecords(): Promise<void> {
+    await this.connection.probe();
+    await this.syncQueue.retryAll();
+    await this.syncQueue.waitUntilIdle();
+  }
+
   private async refreshFromServer(): Promise<void> {
     await Promise.all([this.bundleSync.refreshAll(), this.queryCache.invalidateServer()]);
   }

@@ -36,6 +36,7 @@ export class SyncQueue {
   /** By record id. An entry without an activity is waiting for a connection or its turn. */
   readonly activities = createStore<Partial<Record<string, UploadActivity>>>(() => ({}));
   readonly recordSynced = new Emitter<QueueEntry>();
+  private readonly uploadEnded = new Emitter();
   private readonly runningUploads = new Map<string, UploadPool>();
   private readonly backoffTimers = new Map<string, CancelTimer>();
   private unsubscribe: Unsubscribe | null = null;
@@ -69,6 +70,15 @@ export class SyncQueue {
     await this.dependencies.database.write((queries) =>
       updateQueueEntry(queries, recordId, UNATTEMPTED),
     );
+  }
+
+  /** Resolves when no upload is running and none can start. It does not wait for a backoff. */
+  async waitUntilIdle(): Promise<void> {
+    await this.dispatch();
+    while (this.runningUploads.size > 0) {
+      await this.uploadEnded.waitForNext();
+      await this.dispatch();
+    }
   }
 
   private get isRunning(): boolean {
@@ -112,6 +122,7 @@ export class SyncQueue {
       if (this.isRunning && !isOutage) await this.recordFailure(entry, error).catch(logError);
     }
     this.runningUploads.delete(recordId);
+    this.uploadEnded.emit();
     if (!this.backoffTimers.has(recordId)) this.setActivity(recordId, undefined);
     this.requestDispatch();
   }

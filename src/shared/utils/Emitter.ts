@@ -6,6 +6,15 @@ export class Emitter<Payload = void> {
     return () => this.listeners.delete(listener);
   }
 
+  waitForNext(): Promise<Payload> {
+    return new Promise((resolve) => {
+      const unsubscribe = this.subscribe((payload) => {
+        unsubscribe();
+        resolve(payload);
+      });
+    });
+  }
+
   emit(payload: Payload): void {
     this.listeners.forEach((listener) => listener(payload));
   }
