@@ -1,5 +1,6 @@
 """Builds the ASGI application."""
 
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,7 +15,9 @@ from beltround.api import api_router
 from beltround.core.body_limit import BodyLimitMiddleware
 from beltround.core.broker import create_celery
 from beltround.core.database import Database
+from beltround.core.logs import RequestLogMiddleware
 from beltround.core.problems import register_problem_handlers
+from beltround.core.security_headers import SecurityHeadersMiddleware
 from beltround.core.settings import Settings, load_settings
 from beltround.inspections.intake import create_inspection_batcher
 from beltround.live.hub import ChangeHub
@@ -56,8 +59,14 @@ def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> F
     app.include_router(live_router)
     mount_assets(app)
     mount_portal(app, settings.portal_directory)
+    # Added last, so that they wrap the portal's middleware.
+    app.add_middleware(SecurityHeadersMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     return app
 
 
 def create_production_app() -> FastAPI:
-    return create_app(load_settings(Settings))
+    app = create_app(load_settings(Settings))
+    # The garbage collector then skips the modules and routes, which live as long as the process.
+    gc.freeze()
+    return app

@@ -4,8 +4,7 @@ from datetime import timedelta
 
 from celery import Celery
 
-from beltround.accounts.oauth.store import delete_expired_credentials
-from beltround.accounts.sign_in import delete_expired_sign_in_failures
+from beltround.accounts import cleanup
 from beltround.alerts.delivery import BATCH_SIZE, claim_due_deliveries, send_deliveries
 from beltround.alerts.messenger import Messenger
 from beltround.alerts.queue import DELIVER_ALERTS_TASK
@@ -27,6 +26,7 @@ def create_worker(settings: Settings, messenger: Messenger) -> Celery:
         # The tasks wait on the network, and a stalled gateway must not occupy every slot.
         worker_pool="threads",
         worker_concurrency=32,
+        worker_hijack_root_logger=False,
         # In memory: the intervals are short, so no schedule file is needed.
         beat_scheduler="celery.beat:Scheduler",
         beat_schedule={
@@ -47,7 +47,6 @@ def create_worker(settings: Settings, messenger: Messenger) -> Celery:
     @celery.task(name=DELETE_EXPIRED_ROWS_TASK, shared=False)
     def delete_expired_rows() -> None:
         with database.sessions.begin() as session:
-            delete_expired_credentials(session)
-            delete_expired_sign_in_failures(session)
+            cleanup.delete_expired_rows(session)
 
     return celery

@@ -12,6 +12,7 @@ from starlette.exceptions import HTTPException
 
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.core.schemas import Schema
+from beltround.core.security_headers import SECURITY_HEADERS
 
 logger = logging.getLogger(__name__)
 
@@ -81,4 +82,7 @@ async def _handle_database_outage(_request: Request, error: Exception) -> Respon
 
 
 async def _handle_unexpected_error(_request: Request, _error: Exception) -> Response:
-    return build_problem_response(ApiError(ErrorCode.INTERNAL_ERROR))
+    response = build_problem_response(ApiError(ErrorCode.INTERNAL_ERROR))
+    # Starlette runs this handler outside all middleware.
+    response.headers.update(SECURITY_HEADERS)
+    return response

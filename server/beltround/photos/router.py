@@ -18,7 +18,6 @@ UPLOAD_BODY_LIMIT = BodyLimit(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES, ErrorC
 DOWNLOAD_HEADERS = {
     "Cache-Control": "private, max-age=86400",
     "Vary": "Authorization",
-    "X-Content-Type-Options": "nosniff",
 }
 
 router = APIRouter(tags=["photos"])

@@ -16,6 +16,7 @@ from beltround.inspection_templates.schemas import Template
 from beltround.inspection_templates.service import QUESTIONS_JSON, parse_questions
 from beltround.sites.schemas import Conveyor
 from beltround.sites.service import get_site
+from beltround.sync.restore import predates_restore
 from beltround.sync.row_sets import RowSet, build_row_sets
 from beltround.sync.schemas import DeletedIds
 
@@ -36,8 +37,7 @@ def render_site_bundle(
 ) -> bytes:
     """Return a `SiteBundle` as JSON. `session` must read one snapshot, to match the revision."""
     site = get_site(session, user, site_id)
-    # A phone can be ahead only of a database that was restored from a backup.
-    if since_revision > site.revision:
+    if predates_restore(since_revision, site.revision):
         since_revision = 0
     row_sets = build_row_sets(site_id, since_revision)
 

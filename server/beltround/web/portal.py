@@ -14,8 +14,6 @@ SECURITY_HEADERS = {
         "default-src 'self'; style-src 'self' 'unsafe-inline'; img-src 'self' blob: data:; "
         "base-uri 'none'; frame-ancestors 'none'"
     ),
-    "Referrer-Policy": "no-referrer",
-    "X-Content-Type-Options": "nosniff",
 }
 
 
@@ -47,5 +45,6 @@ def mount_portal(app: FastAPI, directory: Path) -> None:
         return RedirectResponse(f"{PORTAL_PATH}/")
 
     # The API also runs without a portal build.
-    app.frontend(PORTAL_PATH, directory=directory, fallback="index.html", check_dir=False)
+    if directory.is_dir():
+        app.frontend(PORTAL_PATH, directory=directory, fallback="index.html")
     app.add_middleware(PortalHeadersMiddleware)

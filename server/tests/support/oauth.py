@@ -2,6 +2,8 @@ from urllib.parse import parse_qsl, urlsplit
 
 from authlib.oauth2.rfc7636 import create_s256_code_challenge
 
+from tests.support.api import UserClient
+
 CODE_VERIFIER = "v" * 43
 APP_PARAMETERS = {"client_id": "beltround-app", "redirect_uri": "beltround://auth"}
 
@@ -44,6 +46,11 @@ def exchange_code(client, code, **parameters):
 
 def obtain_tokens(client, user, **parameters):
     return exchange_code(client, obtain_code(client, user, **parameters), **parameters).json()
+
+
+def sign_in_over_http(client, site, user_key):
+    user = site.users[user_key]
+    return UserClient(client, site, user, obtain_tokens(client, user)["access_token"])
 
 
 def refresh_tokens(client, tokens, client_id="beltround-app"):

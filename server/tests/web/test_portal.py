@@ -32,3 +32,8 @@ def test_hashed_asset_is_cached(portal_client):
 
 def test_missing_asset_is_404(portal_client):
     assert_problem(portal_client.get("/portal/assets/index-2.js"), 404, "not_found")
+
+
+def test_portal_without_a_build_is_404(settings, database, tmp_path):
+    with start_client(settings, portal_directory=tmp_path / "missing") as client:
+        assert_problem(client.get("/portal/", headers=BROWSER_HEADERS), 404, "not_found")
