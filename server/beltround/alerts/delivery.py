@@ -6,6 +6,7 @@ from collections.abc import Sequence
 from datetime import UTC, datetime, timedelta
 
 from sqlalchemy import exists, func, select
+from sqlalchemy.exc import OperationalError
 from sqlalchemy.orm import Session
 
 from beltround.alerts.content import AlertContent
@@ -23,6 +24,7 @@ logger = logging.getLogger(__name__)
 BATCH_SIZE = 20
 # Longer than the longest send, so a claim lapses only when its worker has died.
 CLAIM_DURATION = timedelta(seconds=30)
+RECORD_RETRY_DELAY_SECONDS = 1
 INITIAL_RETRY_DELAY_SECONDS = 5
 MAX_RETRY_DELAY_SECONDS = 600
 # About 24 hours of retries.
@@ -66,7 +68,7 @@ def send_deliveries(
     async def deliver(delivery: AlertDeliveryModel) -> None:
         error = await _attempt_delivery(settings, messenger, delivery, contents[delivery.id])
         try:
-            await asyncio.to_thread(_record_attempt, database, delivery, error)
+            await _record_attempt_with_retry(database, delivery, error)
         except Exception:
             # Raising would cancel the batch's other sends.
             logger.exception("Could not record the result of delivery %s", delivery.id)
@@ -90,6 +92,19 @@ async def _attempt_delivery(
         logger.warning("Delivery %s by %s failed: %r", delivery.id, delivery.channel, error)
         return error
     return None
+
+
+async def _record_attempt_with_retry(
+    database: Database, claimed_delivery: AlertDeliveryModel, error: Exception | None
+) -> None:
+    """Retry while the claim lasts: a success that is not recorded is sent again."""
+    while True:
+        try:
+            return await asyncio.to_thread(_record_attempt, database, claimed_delivery, error)
+        except OperationalError:
+            if datetime.now(UTC) >= claimed_delivery.next_attempt_at:
+                raise
+            await asyncio.sleep(RECORD_RETRY_DELAY_SECONDS)
 
 
 def _record_attempt(

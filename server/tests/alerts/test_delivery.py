@@ -2,6 +2,7 @@ from concurrent.futures import ThreadPoolExecutor
 
 import pytest
 from sqlalchemy import func, update
+from sqlalchemy.exc import OperationalError
 
 from beltround.alerts.delivery import MAX_ATTEMPT_COUNT, claim_due_deliveries, get_retry_delay
 from beltround.alerts.models import AlertDeliveryModel, AlertRecipientModel
@@ -159,3 +160,15 @@ def test_malformed_address_reaches_nobody(
 def test_retry_delay_doubles_from_5_seconds_to_10_minutes():
     delays = [get_retry_delay(count).total_seconds() for count in (1, 2, 3, 8, MAX_ATTEMPT_COUNT)]
     assert delays == [5, 10, 20, 600, 600]
+
+
+def test_success_is_recorded_after_a_database_outage(get_event, deliver_alerts, monkeypatch):
+    errors = [OperationalError("UPDATE", None, ConnectionResetError())]
+
+    def fail_once(*_arguments):
+        if errors:
+            raise errors.pop()
+
+    monkeypatch.setattr("beltround.alerts.delivery.publish_event_change", fail_once)
+    deliver_alerts()
+    assert get_progress(get_event()) == ("sent", 8, True)
