@@ -22,8 +22,8 @@ from beltround.register.part_router import router as parts_router
 from beltround.register.roller_router import router as rollers_router
 from beltround.register.router import router as register_router
 from beltround.register_import.router import router as register_import_router
-from beltround.schedules.router import router as schedules_router
 from beltround.reports.router import router as reports_router
+from beltround.schedules.router import router as schedules_router
 from beltround.sites.router import router as sites_router
 from beltround.sync.router import router as sync_router
 
