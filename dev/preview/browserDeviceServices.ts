@@ -8,6 +8,7 @@ import { expoAuthorizationBrowser } from '../../src/shared/device/expo/authoriza
 import { expoNetwork } from '../../src/shared/device/expo/network';
 import { expoPhotoPicker } from '../../src/shared/device/expo/photoPicker';
 import { expoSqlite } from '../../src/shared/device/expo/sqlite';
+import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserPhotoFiles } from './browserPhotoFiles';
 import { previewOptions } from './previewOptions';
 
@@ -64,4 +65,5 @@ export const browserDeviceServices: DeviceServices = {
   secureStorage,
   location,
   systemUi,
+  DatePicker: BrowserDatePicker,
 };

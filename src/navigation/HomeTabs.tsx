@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { EventsScreen } from '../features/events/screens/EventsScreen';
 import { FixedHomeHeader, HomeTabLayout } from '../features/home/components/HomeTabLayout';
 import { NoSiteScreen } from '../features/home/screens/NoSiteScreen';
+import { IdlersScreen } from '../features/idlers/screens/IdlersScreen';
 import { InspectScreen } from '../features/inspections/screens/InspectScreen';
 import { useSelectedSite } from '../shared/hooks/useSites';
 import { useCaptureRecovery } from '../shared/photos/usePhotos';
@@ -33,6 +34,7 @@ export function HomeTabs() {
       screenLayout={({ children }) => <HomeTabLayout>{children}</HomeTabLayout>}
     >
       <Tab.Screen name="Inspect">{() => <InspectScreen key={site.id} site={site} />}</Tab.Screen>
+      <Tab.Screen name="Idlers">{() => <IdlersScreen key={site.id} site={site} />}</Tab.Screen>
       {role === 'planner' && (
         <Tab.Screen name="Events">{() => <EventsScreen key={site.id} site={site} />}</Tab.Screen>
       )}

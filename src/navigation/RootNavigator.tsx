@@ -6,6 +6,8 @@ import { RestoreFailedScreen } from '../features/auth/screens/RestoreFailedScree
 import { SignInScreen } from '../features/auth/screens/SignInScreen';
 import { CloseEventScreen } from '../features/events/screens/CloseEventScreen';
 import { EventDetailScreen } from '../features/events/screens/EventDetailScreen';
+import { RollerDetailScreen } from '../features/idlers/screens/RollerDetailScreen';
+import { RollerLogFormScreen } from '../features/idlers/screens/RollerLogFormScreen';
 import { InspectionDetailScreen } from '../features/inspections/screens/InspectionDetailScreen';
 import { InspectionReviewScreen } from '../features/inspections/screens/InspectionReviewScreen';
 import { InspectionStepScreen } from '../features/inspections/screens/InspectionStepScreen';
@@ -43,6 +45,8 @@ export function RootNavigator() {
               <Stack.Screen name="QuestionList" component={QuestionListScreen} />
               <Stack.Screen name="InspectionReview" component={InspectionReviewScreen} />
               <Stack.Screen name="InspectionDetail" component={InspectionDetailScreen} />
+              <Stack.Screen name="RollerDetail" component={RollerDetailScreen} />
+              <Stack.Screen name="RollerLogForm" component={RollerLogFormScreen} />
               <Stack.Screen name="EventDetail" component={EventDetailScreen} />
               <Stack.Screen name="CloseEvent" component={CloseEventScreen} />
               <Stack.Screen

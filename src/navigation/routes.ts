@@ -1,7 +1,13 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { RollerSlot, StationPosition } from '../shared/api/types';
+import type { LogKind } from '../shared/database/schema';
+
+export type StationFilter = 'all' | 'faulty' | StationPosition;
+
 export type HomeTabParamList = {
   Inspect: undefined;
+  Idlers: undefined;
   Events: undefined;
 };
 
@@ -11,6 +17,9 @@ export type RootStackParamList = {
   QuestionList: { inspectionId: string };
   InspectionReview: { inspectionId: string };
   InspectionDetail: { inspectionId: string };
+  /** `filter` is the list that Previous and Next move through. */
+  RollerDetail: { stationId: string; slot: RollerSlot; filter?: StationFilter };
+  RollerLogForm: { draftId: string; kind: LogKind };
   EventDetail: { eventId: string };
   CloseEvent: { eventId: string };
   PhotoViewer: { photoIds: string[]; index: number; isRemovable: boolean };

@@ -11,21 +11,30 @@ export interface UnsentRecords {
 
 interface SettingsState {
   selectedSiteId: string | null;
+  /** On the Idlers tab. */
+  selectedConveyorId: string | null;
   /** By user id. Lets the app mention a user's queue without opening their database. */
   unsentRecords: Record<string, UnsentRecords>;
 }
 
 /** Settings and flags of the phone, shared by everyone who signs in on it. */
 export const useSettingsStore = create<SettingsState>()(
-  persist((): SettingsState => ({ selectedSiteId: null, unsentRecords: {} }), {
-    name: 'settings',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist(
+    (): SettingsState => ({ selectedSiteId: null, selectedConveyorId: null, unsentRecords: {} }),
+    {
+      name: 'settings',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 );
 
 export function selectSite(siteId: string): void {
   useSettingsStore.setState({ selectedSiteId: siteId });
+}
+
+export function selectConveyor(conveyorId: string): void {
+  useSettingsStore.setState({ selectedConveyorId: conveyorId });
 }
 
 /** The selected site if the user is assigned to it, otherwise their first. */

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 import type { SiteEvent } from '../../shared/api/types';
 import { formatFullDateAndTime } from '../../shared/utils/dates';
 import { formatCoordinates, joinParts } from '../../shared/utils/text';
+import { describeRoller, describeStation } from './eventSource';
 
 /** Plain text for the system share sheet. */
 export function buildShareSummary(event: SiteEvent, siteName: string, timezone: string): string {
@@ -13,6 +14,8 @@ export function buildShareSummary(event: SiteEvent, siteName: string, timezone: 
     t('events.share.priority', { value: t(`outcomes.${event.priority}`) }),
     t('events.share.status', { value: t(`eventStatuses.${event.status}`) }),
     t('events.share.conveyor', { value: conveyor }),
+    event.station && t('events.share.station', { value: describeStation(event.station) }),
+    event.fault && t('events.share.roller', { value: describeRoller(event.fault) }),
     event.inspection && t('events.share.question', { value: event.inspection.questionText }),
     event.comment && t('events.share.comment', { value: event.comment }),
     coordinates && t('events.share.location', { value: coordinates }),

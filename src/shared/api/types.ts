@@ -25,6 +25,17 @@ export type SiteEvent = Schemas['Event'];
 export type EventStatus = SiteEvent['status'];
 export type EventPriority = SiteEvent['priority'];
 export type EventCounts = Schemas['EventCounts'];
+export type IdlerStation = Schemas['IdlerStation'];
+export type StationPosition = IdlerStation['position'];
+export type Roller = Schemas['Roller'];
+export type RollerSlot = Roller['slot'];
+export type RollerStatus = Roller['status'];
+export type Part = Schemas['Part'];
+export type FaultLog = Schemas['FaultLog'];
+export type FaultType = FaultLog['type'];
+export type FaultSeverity = FaultLog['severity'];
+export type ReplacementLog = Schemas['ReplacementLog'];
+export type RollerLog = FaultLog | Schemas['FaultClearance'] | ReplacementLog;
 
 export interface Page<Item> {
   items: Item[];

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import type { QueueEntry, RecordKind } from '../database/schema';
+import type { QueueEntry } from '../database/schema';
 import { useAction } from '../hooks/useAction';
 import { useNow } from '../hooks/useNow';
 import { useIsOnline } from '../hooks/useSyncState';
@@ -55,16 +55,14 @@ function FailedEntryActions({ entry, onRemoved }: QueueEntryRowProps) {
   const session = useSession();
   const navigation = useNavigation();
   const { recordId, kind, failure } = entry;
-  const openEditor: Record<RecordKind, () => void> = {
-    inspection: () => navigation.navigate('InspectionStep', { inspectionId: recordId }),
-  };
 
   const retry = useAction(() => session.syncQueue.retryRecord(recordId));
   const sendWithoutPhotos = useAction(() => sendWithoutMissingPhotos(session, recordId));
   const reopen = useAction(async () => {
     await reopenRecord(session, recordId);
     onRemoved?.();
-    openEditor[kind]();
+    if (kind === 'inspection') navigation.navigate('InspectionStep', { inspectionId: recordId });
+    else navigation.navigate('RollerLogForm', { draftId: recordId, kind });
   });
   const discard = useAction(async () => {
     const message = t('sync.discardMessage', { title: entry.title });

@@ -1,6 +1,7 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDevice } from '../session/contexts';
 import { colors, radius, shadows, spacing, touchTarget } from '../theme';
@@ -8,11 +9,13 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 const MENU_WIDTH = 320;
+const SEARCH_MENU_WIDTH = 480;
 
 export interface SelectOption<Value extends string> {
   value: Value;
   label: string;
   description?: string;
+  leading?: ReactNode;
 }
 
 interface SelectProps<Value extends string> {
@@ -23,13 +26,20 @@ interface SelectProps<Value extends string> {
   onChange: (value: Value) => void;
   /** The control that opens the list. Dropdown's own has no role and no pressed state. */
   renderTrigger: (open: () => void) => ReactNode;
+  /** A field above the list, from which the caller derives `options`. */
+  search?: { field: ReactElement; emptyMessage: string };
 }
 
 export function Select<Value extends string>(props: SelectProps<Value>) {
   const { systemUi } = useDevice();
   const { width, height, fontScale } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null);
-  const menuWidth = Math.min(MENU_WIDTH * fontScale, width - 2 * spacing.lg);
+  const insets = useSafeAreaInsets();
+  const { search } = props;
+  const menuWidth = Math.min(
+    (search ? SEARCH_MENU_WIDTH : MENU_WIDTH) * fontScale,
+    width - 2 * spacing.lg,
+  );
 
   return (
     <View style={styles.anchor}>
@@ -52,11 +62,25 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         renderRightIcon={() => null}
         backgroundColor={colors.scrim}
         activeColor={colors.primaryTint}
-        containerStyle={[styles.menu, { width: menuWidth, maxHeight: height * 0.7 }]}
+        containerStyle={[
+          styles.menu,
+          { width: menuWidth, maxHeight: height * 0.7 },
+          // At the top, clear of the keyboard, so that the field stays put as the list changes.
+          search && { marginTop: insets.top, marginBottom: 'auto' },
+        ]}
+        dropdownPosition="bottom"
+        search={search !== undefined}
+        renderInputSearch={search && (() => search.field)}
         flatListProps={{
           role: 'menu',
           accessibilityLabel: props.label,
-          ListHeaderComponent: (
+          keyboardDismissMode: 'on-drag',
+          ListEmptyComponent: (
+            <Text variant="secondary" style={styles.emptyMessage}>
+              {search?.emptyMessage}
+            </Text>
+          ),
+          ListHeaderComponent: search ? null : (
             <Text variant="section" style={styles.title}>
               {props.label}
             </Text>
@@ -64,6 +88,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         }}
         renderItem={(option: SelectOption<Value>, isSelected) => (
           <View accessible role="menuitem" aria-selected={isSelected} style={styles.option}>
+            {option.leading}
             <View style={styles.optionText}>
               <Text variant="row">{option.label}</Text>
               {option.description !== undefined && (
@@ -99,5 +124,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  emptyMessage: { padding: spacing.lg, paddingTop: spacing.xs },
   optionText: { flex: 1 },
 });

@@ -1,4 +1,5 @@
 import type { AxiosRequestConfig } from 'axios';
+import type { ComponentType } from 'react';
 
 export type Unsubscribe = () => void;
 
@@ -80,6 +81,16 @@ export interface SystemUi {
   subscribeToBackButton(listener: () => void): Unsubscribe;
 }
 
+/** Dates are calendar dates, such as "2027-01-10". */
+export interface DatePickerProps {
+  /** For screen readers. */
+  label: string;
+  value: string;
+  maximumDate: string;
+  onPick: (date: string) => void;
+  onDismiss: () => void;
+}
+
 /** Everything that the app needs from the phone. The entry point supplies it. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
@@ -90,4 +101,6 @@ export interface DeviceServices {
   location: LocationProvider;
   network: Network;
   systemUi: SystemUi;
+  /** Open while it is mounted: in place, or as a dialog. Unmount it after either callback. */
+  DatePicker: ComponentType<DatePickerProps>;
 }

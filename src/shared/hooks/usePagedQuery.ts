@@ -7,6 +7,7 @@ export interface PagedQuery<Item> {
   /** Undefined until the first page has loaded. */
   data: Item[] | undefined;
   error: unknown;
+  hasMore: boolean;
   isLoadingMore: boolean;
   refetch: () => unknown;
   loadMore: () => void;
@@ -28,6 +29,7 @@ export function usePagedQuery<Item>(
     data: useMemo(() => pages?.flatMap((page) => page.items), [pages]),
     error: query.error,
     refetch: query.refetch,
+    hasMore: query.hasNextPage,
     isLoadingMore: query.isFetchingNextPage,
     loadMore() {
       if (query.hasNextPage && !query.isFetching) void query.fetchNextPage();

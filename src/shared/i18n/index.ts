@@ -5,12 +5,13 @@ import { auth } from './en/auth';
 import { common } from './en/common';
 import { events } from './en/events';
 import { home } from './en/home';
+import { idlers } from './en/idlers';
 import { inspections } from './en/inspections';
 import { photos } from './en/photos';
 import { settings } from './en/settings';
 import { sync } from './en/sync';
 
-const translation = { ...common, auth, events, home, inspections, photos, settings, sync };
+const translation = { ...common, auth, events, home, idlers, inspections, photos, settings, sync };
 
 declare module 'i18next' {
   interface CustomTypeOptions {

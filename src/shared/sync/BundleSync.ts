@@ -1,16 +1,29 @@
+import { subDays } from 'date-fns';
 import { createStore } from 'zustand/vanilla';
 
 import type { CurrentUser } from '../api/types';
-import { applyBundle, deleteOtherBundles } from '../database/repositories/bundleRepository';
+import { CHUNK_ROW_COUNT } from '../database/bulkWrite';
+import {
+  applyBundle,
+  deleteOtherBundles,
+  getBundleRevision,
+} from '../database/repositories/bundleRepository';
 import { setValue } from '../database/repositories/keyValueRepository';
+import { deleteLogsReceivedBefore } from '../database/repositories/rollerLogRepository';
 import { fetchSiteBundle } from '../services/bundleApi';
 import { fetchCurrentUser } from '../services/userApi';
 import { getIsoTime } from '../utils/clock';
 import { Emitter } from '../utils/Emitter';
 import { LAST_SYNCED_AT_KEY, type UploadDependencies } from './uploadRecord';
 
+// The age up to which the server includes logs in a full bundle.
+const LOG_RETENTION_DAYS = 180;
+
 export type BundleStatus =
-  { phase: 'refreshing' } | { phase: 'done' } | { phase: 'failed'; error: unknown };
+  | { phase: 'refreshing' }
+  | { phase: 'storing'; rollerCount: number; fraction: number }
+  | { phase: 'done' }
+  | { phase: 'failed'; error: unknown };
 
 /** Downloads the user's profile and the bundle of each of their sites. */
 export class BundleSync {
@@ -64,9 +77,22 @@ export class BundleSync {
 
   private async downloadBundle(siteId: string): Promise<void> {
     const { api, database, clock } = this.dependencies;
-    const bundle = await fetchSiteBundle(api, siteId);
+    const revision = await database.read((queries) => getBundleRevision(queries, siteId));
+    const bundle = await fetchSiteBundle(api, siteId, revision ?? 0);
+    const rollerCount = bundle.rollers.length;
+    const reportProgress = (fraction: number) => {
+      if (rollerCount <= CHUNK_ROW_COUNT) return;
+      this.statuses.setState({ [siteId]: { phase: 'storing', rollerCount, fraction } });
+    };
+
     await database.write(async (queries) => {
-      await applyBundle(queries, siteId, bundle);
+      // The copy that these changes apply to was deleted during the download.
+      if ((await getBundleRevision(queries, siteId)) !== revision) return;
+      if (bundle.isFull || bundle.revision !== revision) {
+        await applyBundle(queries, siteId, bundle, reportProgress);
+        const cutoff = subDays(clock.getTime(), LOG_RETENTION_DAYS).toISOString();
+        await deleteLogsReceivedBefore(queries, siteId, cutoff, bundle.revision);
+      }
       await setValue(queries, LAST_SYNCED_AT_KEY, getIsoTime(clock));
     });
   }

@@ -1,9 +1,18 @@
 import { TZDate } from '@date-fns/tz';
-import { differenceInCalendarDays, differenceInMinutes, format, isSameYear } from 'date-fns';
+import {
+  differenceInCalendarDays,
+  differenceInMinutes,
+  format,
+  isSameYear,
+  parseISO,
+} from 'date-fns';
 import { t } from 'i18next';
 
 /** An ISO 8601 timestamp, or milliseconds since the epoch. */
 type Instant = string | number;
+
+/** A calendar date is a day without a time or a timezone, in this format. */
+export const CALENDAR_DATE_FORMAT = 'yyyy-MM-dd';
 
 export function toZonedDate(instant: Instant, timezone: string): TZDate {
   return new TZDate(new Date(instant).getTime(), timezone);
@@ -41,4 +50,17 @@ export function formatAge(instant: Instant, timezone: string, now: number): stri
   if (minuteCount < 60) return t('time.minutesAgo', { count: minuteCount });
   if (dayCount === 0) return t('time.hoursAgo', { count: Math.floor(minuteCount / 60) });
   return dayCount === 1 ? t('time.yesterday') : formatDay(instant, timezone, now);
+}
+
+export function getSiteDate(instant: Instant, timezone: string): string {
+  return format(toZonedDate(instant, timezone), CALENDAR_DATE_FORMAT);
+}
+
+export function countCalendarDays(startDate: string, endDate: string): number {
+  return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
+}
+
+/** "16 Mar 2026". */
+export function formatCalendarDate(calendarDate: string): string {
+  return format(parseISO(calendarDate), 'd MMM yyyy');
 }

@@ -11,6 +11,7 @@ import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { PhotoThumbnail } from '../../../shared/photos/PhotoThumbnail';
 import { spacing } from '../../../shared/theme';
 import { formatAge } from '../../../shared/utils/dates';
+import { formatChainage } from '../../../shared/utils/idlerText';
 import { joinParts } from '../../../shared/utils/text';
 
 const THUMBNAIL_SIZE = 52;
@@ -41,7 +42,12 @@ export function EventCard({ event, timezone, now }: EventCardProps) {
           <View style={styles.text}>
             <Text variant="title">{event.title}</Text>
             <Text variant="secondary">
-              {joinParts(event.conveyorCode, event.inspection?.templateName)}
+              {joinParts(
+                event.conveyorCode,
+                event.station?.code,
+                event.station && formatChainage(event.station.chainage),
+                event.inspection?.templateName,
+              )}
             </Text>
           </View>
           {photoId !== undefined && !isStacked && (

@@ -7,15 +7,33 @@ import { InfoRow } from '../../../shared/components/InfoRow';
 import { tones } from '../../../shared/theme';
 import { formatCoordinates } from '../../../shared/utils/text';
 import { describeAlert } from '../alertStatus';
+import { describeRoller, describeStation } from '../eventSource';
 
 export function EventFacts({ event }: { event: SiteEvent }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { inspection, alert } = event;
+  const { inspection, station, fault, alert } = event;
   const alertText = describeAlert(alert);
   const isAlerted = alert.state === 'sent';
   return (
     <RowCard>
+      {station && (
+        <InfoRow
+          icon="map-marker-distance"
+          label={t('events.station')}
+          value={describeStation(station)}
+        />
+      )}
+      {station && fault && (
+        <InfoRow
+          icon="circle-double"
+          label={t('events.roller')}
+          value={describeRoller(fault)}
+          onPress={() =>
+            navigation.navigate('RollerDetail', { stationId: station.id, slot: fault.slot })
+          }
+        />
+      )}
       {inspection && (
         <InfoRow
           icon="comment-question-outline"

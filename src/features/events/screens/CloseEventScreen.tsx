@@ -51,6 +51,7 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
   }, [isClosedByUser, navigation, t]);
 
   if (!event) return <LoadingScreen title={t('title')} error={error} onRetry={refetch} />;
+  const { station, fault } = event;
 
   return (
     <Screen
@@ -78,6 +79,18 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
           tone="info"
           icon="account-check-outline"
           message={t('alreadyClosed', { name: event.closedByName, note: event.closedNote })}
+        />
+      )}
+      {!isClosed && station && fault?.isOpen && (
+        <Banner
+          tone="corrective"
+          icon="information-outline"
+          message={t('leavesRollerFaulty')}
+          action={{
+            label: t('openRoller'),
+            onPress: () =>
+              navigation.navigate('RollerDetail', { stationId: station.id, slot: fault.slot }),
+          }}
         />
       )}
       <EventSummaryCard event={event} showsPhotos={false} />

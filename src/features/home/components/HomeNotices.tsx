@@ -10,6 +10,7 @@ import {
 import { useQueueEntries } from '../../../shared/hooks/useSyncState';
 import { useCurrentUser } from '../../../shared/session/contexts';
 import { useHasCriticalDraft } from '../hooks/useHasCriticalDraft';
+import { BundleProgress } from './BundleProgress';
 
 export function HomeNotices() {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ export function HomeNotices() {
     <>
       {(hasCriticalDraft || entries.some((entry) => entry.isCritical)) && <CriticalNotice />}
       <OfflineNotice />
+      <BundleProgress />
       {failedCount > 0 && (
         <Banner
           tone="corrective"

@@ -12,6 +12,7 @@ export type TabName = keyof HomeTabParamList;
 
 const TAB_ICONS: Record<TabName, IconName> = {
   Inspect: 'clipboard-check-outline',
+  Idlers: 'circle-double',
   Events: 'bell-outline',
 };
 

@@ -1,6 +1,7 @@
 import { listDrafts } from '../../../shared/database/repositories/inspectionRepository';
 import { inspections } from '../../../shared/database/schema';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
+import { isCriticalDraft, useLogDrafts } from '../../../shared/hooks/useLogDrafts';
 import { countOutcomes } from '../../../shared/rules/answers';
 
 export function useHasCriticalDraft(): boolean {
@@ -10,5 +11,5 @@ export function useHasCriticalDraft(): boolean {
     read: async (queries) =>
       (await listDrafts(queries)).some((draft) => countOutcomes(draft).critical > 0),
   });
-  return data ?? false;
+  return useLogDrafts().some(isCriticalDraft) || (data ?? false);
 }

@@ -1,4 +1,5 @@
 import { createInspectionTables } from './001_inspections';
+import { createIdlerTables } from './002_idlers';
 
 /** Append only: phones hold data in the format of every released script. */
-export const migrations: readonly string[] = [createInspectionTables];
+export const migrations: readonly string[] = [createInspectionTables, createIdlerTables];

@@ -1,6 +1,6 @@
 import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export type SuggestionKind = 'comment' | 'note';
+export type SuggestionKind = 'comment' | 'note' | 'faultComment' | 'clearanceNote' | 'reason';
 
 /** Text that the user has entered before, for autocomplete. */
 export const suggestions = sqliteTable(

@@ -1,6 +1,8 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export type RecordKind = 'inspection';
+import type { LogKind } from './rollerLogs';
+
+export type RecordKind = 'inspection' | LogKind;
 
 /**
  * - `queued`: uploads without the user's help.

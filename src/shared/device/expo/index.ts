@@ -1,5 +1,6 @@
 import type { DeviceServices } from '../DeviceServices';
 import { expoAuthorizationBrowser } from './authorizationBrowser';
+import { ExpoDatePicker } from './DatePicker';
 import { expoLocation } from './location';
 import { expoNetwork } from './network';
 import { expoPhotoFiles } from './photoFiles';
@@ -17,4 +18,5 @@ export const expoDeviceServices: DeviceServices = {
   location: expoLocation,
   network: expoNetwork,
   systemUi: expoSystemUi,
+  DatePicker: ExpoDatePicker,
 };

@@ -20,6 +20,8 @@ export const events = {
   ownEmptyMessage: 'Your corrective and critical findings appear here once they are uploaded.',
   title: 'Event',
   inspection: 'Inspection',
+  station: 'Station',
+  roller: 'Roller',
   alerts: {
     label: 'Alerts',
     sent_one: 'Sent to {{count}} person',
@@ -46,6 +48,9 @@ export const events = {
     noteLabel: 'Closing note',
     notePlaceholder: 'What was done, or why no work is needed',
     noteRequired: 'Write a short note first.',
+    leavesRollerFaulty:
+      'Closing this event alone leaves the roller faulty. To resolve the fault, log a replacement or clear it on the roller.',
+    openRoller: 'Open roller',
     closed: 'Event closed',
     alreadyClosed: '{{name}} has already closed this event: “{{note}}”',
     discardTitle: 'Discard your note?',
@@ -55,6 +60,8 @@ export const events = {
     priority: 'Priority: {{value}}',
     status: 'Status: {{value}}',
     conveyor: 'Conveyor: {{value}}',
+    station: 'Station: {{value}}',
+    roller: 'Roller: {{value}}',
     question: 'Question: {{value}}',
     comment: 'Comment: {{value}}',
     logged: 'Logged by {{name}}, {{time}}',

@@ -26,7 +26,12 @@ export const sync = {
     photoFileMissing_one: 'A photo is no longer on this phone.',
     photoFileMissing_other: '{{count}} photos are no longer on this phone.',
   },
-  reopen: { inspection: 'Reopen as draft' },
+  reopen: {
+    inspection: 'Reopen as draft',
+    fault: 'Correct',
+    clearance: 'Correct',
+    replacement: 'Correct',
+  },
   sendWithoutPhotos_one: 'Send without it',
   sendWithoutPhotos_other: 'Send without them',
   discardTitle: 'Discard this record?',

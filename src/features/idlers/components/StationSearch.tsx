@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import type { Conveyor } from '../../../shared/api/types';
+import { Icon } from '../../../shared/components/Icon';
+import { Select } from '../../../shared/components/Select';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import type { StationState } from '../../../shared/database/schema';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
+import { colors, spacing, touchTarget, typography } from '../../../shared/theme';
+import { describeError } from '../../../shared/utils/describeError';
+import { formatStationLocation } from '../../../shared/utils/idlerText';
+import { joinParts } from '../../../shared/utils/text';
+import { useStationSearch } from '../hooks/useStations';
+import { findWorstFault, getFaultName } from '../status';
+import { BarButton } from './CompactBar';
+import { fieldStyles } from './fields';
+import { SetGlyph } from './SetDrawing';
+
+const MAX_INPUT_LENGTH = 100;
+
+interface StationSearchProps {
+  conveyor: Conveyor;
+  onSelect: (station: StationState) => void;
+  isCompact?: boolean;
+}
+
+export function StationSearch({ conveyor, onSelect, isCompact }: StationSearchProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'idlers.search' });
+  const { isStacked } = useTextLayout();
+  const [input, setInput] = useState('');
+  const { data: stations = [], error, isPlaceholderData } = useStationSearch(conveyor.id, input);
+  const { code } = conveyor;
+  const hasSearched = input.trim() !== '' && !isPlaceholderData;
+  const emptyMessage = hasSearched ? t('noMatch', { code, input }) : t('hint');
+
+  function selectStation(stationId: string) {
+    const station = stations.find(({ id }) => id === stationId);
+    setInput('');
+    if (station) onSelect(station);
+  }
+
+  const field = (
+    <View style={[fieldStyles.field, styles.openField]}>
+      {!isStacked && <Icon name="magnify" color={colors.primary} />}
+      <TextInput
+        autoFocus
+        aria-label={t('label')}
+        placeholder={t('label')}
+        placeholderTextColor={colors.placeholder}
+        autoCapitalize="characters"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxLength={MAX_INPUT_LENGTH}
+        value={input}
+        onChangeText={setInput}
+        style={styles.input}
+      />
+    </View>
+  );
+
+  return (
+    <Select
+      label={t('title', { code })}
+      value={null}
+      search={{ field, emptyMessage: error ? describeError(error) : emptyMessage }}
+      options={stations.map((station) => {
+        const fault = findWorstFault(station);
+        return {
+          value: station.id,
+          label: station.code,
+          description: joinParts(formatStationLocation(station), fault && getFaultName(fault)),
+          leading: !isStacked && <SetGlyph rollers={station.rollers} />,
+        };
+      })}
+      onChange={selectStation}
+      renderTrigger={(open) =>
+        isCompact ? (
+          <BarButton icon="magnify" label={t('open')} onPress={open} />
+        ) : (
+          <Touchable aria-label={t('open')} onPress={open} style={fieldStyles.field}>
+            {!isStacked && <Icon name="magnify" />}
+            <Text color={colors.placeholder}>{t('label')}</Text>
+          </Touchable>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  openField: { margin: spacing.md, paddingVertical: 0, borderColor: colors.primary },
+  input: {
+    ...typography.body,
+    flex: 1,
+    minWidth: 0,
+    minHeight: touchTarget.minimum,
+    color: colors.text,
+    outlineWidth: 0,
+  },
+});

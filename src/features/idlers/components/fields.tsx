@@ -1,0 +1,105 @@
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from '../../../shared/components/Icon';
+import { Stack } from '../../../shared/components/Stack';
+import { Text } from '../../../shared/components/Text';
+import { Touchable } from '../../../shared/components/Touchable';
+import { useDevice } from '../../../shared/session/contexts';
+import { colors, radius, spacing, tones, touchTarget } from '../../../shared/theme';
+
+export function LabelledField({ label, children }: PropsWithChildren<{ label: string }>) {
+  return (
+    <Stack gap="xs">
+      <Text variant="caption">{label}</Text>
+      {children}
+    </Stack>
+  );
+}
+
+interface FieldButtonProps {
+  label: string;
+  value: string;
+  icon: IconName;
+  isPlaceholder?: boolean;
+  isInvalid?: boolean;
+  onPress: () => void;
+}
+
+/** Looks like an input, and opens a picker. */
+export function FieldButton({
+  label,
+  value,
+  icon,
+  isPlaceholder,
+  isInvalid,
+  onPress,
+}: FieldButtonProps) {
+  return (
+    <Touchable
+      aria-label={`${label}: ${value}`}
+      onPress={() => onPress()}
+      style={[fieldStyles.field, isInvalid && styles.invalid]}
+    >
+      <Text color={isPlaceholder ? colors.placeholder : colors.text} style={styles.fill}>
+        {value}
+      </Text>
+      <Icon name={icon} />
+    </Touchable>
+  );
+}
+
+interface CheckboxFieldProps {
+  label: string;
+  description: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+}
+
+export function CheckboxField({ label, description, isChecked, onChange }: CheckboxFieldProps) {
+  const { systemUi } = useDevice();
+  return (
+    <Touchable
+      role="checkbox"
+      aria-checked={isChecked}
+      aria-label={label}
+      accessibilityHint={description}
+      onPress={() => {
+        systemUi.playSelectionHaptic();
+        onChange(!isChecked);
+      }}
+      style={[fieldStyles.field, isChecked && styles.checked]}
+    >
+      <View style={styles.fill}>
+        <Text variant="row">{label}</Text>
+        <Text variant="secondary">{description}</Text>
+      </View>
+      <Icon
+        name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'}
+        size={26}
+        color={isChecked ? colors.primary : colors.controlBorder}
+      />
+    </Touchable>
+  );
+}
+
+export const fieldStyles = StyleSheet.create({
+  field: {
+    minHeight: touchTarget.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  invalid: { borderColor: tones.critical.text },
+  checked: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
+});
