@@ -94,7 +94,8 @@ export class FakeServer {
     if (route === 'GET /events/counts') {
       return createJsonResponse({ critical: 0, corrective: 0, closedToday: 0 });
     }
-    if (route.startsWith('GET /me/')) return createJsonResponse({ items: [], nextCursor: null });
+    if (/^GET \/(me|rollers)\//.test(route))
+      return createJsonResponse({ items: [], nextCursor: null });
     if (route === 'POST /photos') return this.storePhoto(request.body.get('id'));
     if (request.method === 'POST' && request.body?.id) return this.storeRecord(request.body, user);
     const event = this.events.find(({ id }) => route === `GET /events/${id}`);
@@ -124,7 +125,11 @@ export class FakeServer {
       .flatMap((field) => field.photoIds ?? [])
       .filter((photoId) => !this.photoIds.has(photoId));
     if (photoIds.length > 0) return createProblemResponse(422, 'photo_missing', { photoIds });
-    this.records.set(record.id, { ...record, authorId: author.id });
-    return createJsonResponse(record, 201);
+    // A roller log's effect is in no bundle until a test sets a newer one.
+    const stored = record.rollerId
+      ? { ...record, revision: this.bundle.revision + 1, receivedAt: record.loggedAt }
+      : record;
+    this.records.set(record.id, { ...stored, authorId: author.id });
+    return createJsonResponse(stored, 201);
   }
 }

@@ -55,6 +55,7 @@ export function createFakeDeviceServices(server: FakeServer) {
       deleteFile: async (path: string) => void filePaths.delete(path),
       getDirectorySizeBytes: async () => filePaths.size * 400_000,
     },
+    DatePicker: jest.fn(() => null),
     location: { getCoordinates: jest.fn().mockResolvedValue(null) },
     network: {
       httpAdapter: server.adapter,

@@ -13,6 +13,8 @@ export interface TestSite {
   siteId: string;
   conveyorId: string;
   templateId: string;
+  /** By keys such as "C-0001 centre". */
+  rollerIds: Record<string, string>;
   users: Record<UserKey, Account & { id: string; name: string; phone: string }>;
   recipients: { name: string; phone: string; email: string }[];
 }
