@@ -2,3 +2,9 @@
 textarea {
   field-sizing: content;
 }
+
+/* A phone keeps a covered screen's layout. Without one, FlashList measures every row as 0 high. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

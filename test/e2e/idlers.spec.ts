@@ -77,7 +77,7 @@ test('a fault takes six taps from the list, and appears in the technician’s Hi
   await expect(phone.getButton(/^C-0004.*Noisy.*inner left/)).toBeVisible();
   await phone.openTab('Inspect');
   await phone.openTab('History');
-  await phone.choose('Events');
+  await phone.choose(/^Events/);
   await expect(phone.getText('Inner left roller noisy')).toBeVisible();
 });
 

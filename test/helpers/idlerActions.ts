@@ -11,6 +11,7 @@ import { openTab, renderApp, tap } from './renderApp';
 import { TestPhone } from './TestPhone';
 
 const ROLLER_ID = 'C-0001 centre';
+const target = { stationId: 'C-0001', rollerId: ROLLER_ID, faultId: null };
 const authorship = {
   loggedBy: technician.id,
   loggedByName: technician.name,
@@ -39,7 +40,6 @@ export async function readRoller(phone: TestPhone) {
 }
 
 export async function logFault(phone: TestPhone) {
-  const target = { rollerId: ROLLER_ID, faultId: null, snapshot: (await readStation(phone))! };
   const id = await phone.session.database.write(async (queries) => {
     const draftId = await openLogDraft(queries, { ...target, kind: 'fault' });
     const form = { type: 'seized', severity: 'needs_repair', comment: '' } as const;
@@ -51,9 +51,9 @@ export async function logFault(phone: TestPhone) {
 }
 
 export async function logReplacement(phone: TestPhone, entry: object = { reason: 'worn' }) {
-  const target = { rollerId: ROLLER_ID, faultId: null, snapshot: (await readStation(phone))! };
   const form = { ...BLANK_REPLACEMENT_FORM, entries: { [ROLLER_ID]: entry } };
-  const plan = planReplacement(target, form, [carryPart, impactPart], TODAY);
+  const snapshot = (await readStation(phone))!;
+  const plan = planReplacement({ ...target, snapshot }, form, [carryPart, impactPart], TODAY);
   const id = await phone.session.database.write(async (queries) => {
     const draftId = await openLogDraft(queries, { ...target, kind: 'replacement' });
     await submitReplacements(queries, draftId, plan, authorship);

@@ -17,8 +17,11 @@ import { enqueueRecord } from '../../shared/database/repositories/syncQueueRepos
 import type { LocalLog, LogDraft, LogForms, RollerState } from '../../shared/database/schema';
 import { joinParts } from '../../shared/utils/text';
 import type { ReplacementPlan } from './replacementPlan';
+import { findStationDetail } from './stations';
 
-export type DraftTarget = Pick<LogDraft, 'kind' | 'rollerId' | 'faultId' | 'snapshot'>;
+export interface DraftTarget extends Pick<LogDraft, 'kind' | 'rollerId' | 'faultId'> {
+  stationId: string;
+}
 
 export type LogAuthorship = Pick<LocalLog, 'loggedBy' | 'loggedByName' | 'loggedAt'>;
 
@@ -34,9 +37,16 @@ export function describeDraftRoller(draft: LogDraft): string {
   return joinParts(station.code, t(`idlers.slots.${getDraftRoller(draft).slot}`), conveyorCode);
 }
 
-/** Returns the id of the target's started draft, or of a new one. */
-export async function openLogDraft(queries: Queries, target: DraftTarget): Promise<string> {
-  const { kind, rollerId, faultId, snapshot } = target;
+/** Returns the id of the target's started draft, or of a new one; null if the roller is gone. */
+export async function openLogDraft(
+  queries: Queries,
+  { stationId, ...target }: DraftTarget,
+): Promise<string | null> {
+  const { kind, rollerId, faultId } = target;
+  // Read here, because just after a save the screen still shows the roller as it was before.
+  const detail = await findStationDetail(queries, stationId, 'all');
+  if (!detail?.station.rollers.some(({ id }) => id === rollerId)) return null;
+  const snapshot = { conveyorCode: detail.conveyorCode, station: detail.station };
   await deleteBlankLogDrafts(queries);
   const startedDraft = (await listStartedLogDrafts(queries)).find(
     (draft) => draft.kind === kind && draft.rollerId === rollerId && draft.faultId === faultId,
@@ -47,7 +57,15 @@ export async function openLogDraft(queries: Queries, target: DraftTarget): Promi
   }
   const id = randomUUID();
   const { siteId } = snapshot.station;
-  await insertLogDraft(queries, { ...target, id, siteId, form: null, lat: null, lng: null });
+  await insertLogDraft(queries, {
+    ...target,
+    id,
+    siteId,
+    snapshot,
+    form: null,
+    lat: null,
+    lng: null,
+  });
   return id;
 }
 

@@ -8,6 +8,7 @@ import { TabList } from '../../../shared/components/TabList';
 import type { StationState } from '../../../shared/database/schema';
 import { useStationListScroll } from '../hooks/useStationListScroll';
 import { useStationCount } from '../hooks/useStations';
+import { returnTarget } from '../returnTarget';
 import type { ConveyorSummary } from '../stations';
 import { getDefaultSlot } from '../status';
 import { BeltStrip } from './BeltStrip';
@@ -40,7 +41,7 @@ export function StationList({ conveyor, conveyors, notices }: StationListProps) 
   }
 
   function openSearchResult(station: StationState) {
-    scroll.jumpTo({ chainage: station.chainage, stationId: station.id });
+    returnTarget.setState({ station });
     openStation(station, 'all');
   }
 

@@ -10,6 +10,6 @@ export function useOpenLogForm(): (target: DraftTarget) => void {
   const { database } = useSession();
   return useAction(async (target: DraftTarget) => {
     const draftId = await database.write((queries) => openLogDraft(queries, target));
-    navigation.navigate('RollerLogForm', { draftId, kind: target.kind });
+    if (draftId) navigation.navigate('RollerLogForm', { draftId, kind: target.kind });
   }).run;
 }

@@ -1,11 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 
 import { countStations } from '../../../shared/database/repositories/stationRepository';
 import { useAction } from '../../../shared/hooks/useAction';
 import { useSession } from '../../../shared/session/contexts';
 import type { JumpTarget } from '../beltScale';
+import { returnTarget } from '../returnTarget';
 import { getStationScope, type StationListId } from '../stations';
 
 export const COMPACT_BAR_HEIGHT = 64;
@@ -34,6 +36,17 @@ export function useStationListScroll(listId: StationListId, stationCount: number
       animated: false,
     });
   });
+
+  const jumpToReturnTarget = useEffectEvent(() => {
+    const { station } = returnTarget.getState();
+    returnTarget.setState({ station: null });
+    if (station?.conveyorId !== listId.conveyorId) return;
+    jump.run({ chainage: station.chainage, stationId: station.id });
+  });
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) jumpToReturnTarget();
+  }, [isFocused]);
 
   const onScroll: FlashListProps<number>['onScroll'] = ({ nativeEvent }) => {
     const list = listRef.current;

@@ -22,12 +22,13 @@ import { SpecificationCard } from '../components/SpecificationCard';
 import { StationStepper } from '../components/StationStepper';
 import { useOpenLogForm } from '../hooks/useOpenLogForm';
 import { useStationDetail } from '../hooks/useStations';
+import { returnTarget } from '../returnTarget';
 import { getDefaultSlot } from '../status';
 
 export function RollerDetailScreen({ route, navigation }: ScreenProps<'RollerDetail'>) {
   const { t } = useTranslation();
   const { stationId, slot, filter = 'all' } = route.params;
-  const { data: detail, error, refetch, isPlaceholderData } = useStationDetail(stationId, filter);
+  const { data: detail, error, refetch } = useStationDetail(stationId, filter);
   const { data: queueEntries = [] } = useQueueEntries();
   const drafts = useLogDrafts().filter(({ snapshot }) => snapshot.station.id === stationId);
   const refreshControl = useRefreshControl();
@@ -55,13 +56,13 @@ export function RollerDetailScreen({ route, navigation }: ScreenProps<'RollerDet
   const { conveyorCode, station, previous, next } = detail;
   const hasUnsentCritical =
     drafts.some(isCriticalDraft) || queueEntries.some((entry) => entry.isCritical);
-  const openForm = (kind: LogKind, faultId: string | null = null) => {
-    // For a moment after Next, the screen still shows the station that the user has left.
-    if (isPlaceholderData) return;
-    openLogForm({ kind, faultId, rollerId: roller.id, snapshot: { conveyorCode, station } });
-  };
-  const showStation = (target: StationState) =>
+  const openForm = (kind: LogKind, faultId: string | null = null) =>
+    openLogForm({ kind, faultId, rollerId: roller.id, stationId: station.id });
+
+  function showStation(target: StationState) {
+    returnTarget.setState({ station: target });
     navigation.setParams({ stationId: target.id, slot: getDefaultSlot(target) });
+  }
 
   return (
     <Screen
