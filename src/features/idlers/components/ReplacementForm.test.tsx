@@ -99,6 +99,7 @@ it('saves an unknown part once it is confirmed', async () => {
   await typeText('New part number', 'ZZ-1');
   await tap('Save replacement');
   await tap('Use it anyway');
+  await waitFor(() => expect(phone.server.records.size).toBe(1));
   expect(await screen.findByText('Not in the catalogue')).toBeOnTheScreen();
 });
 
