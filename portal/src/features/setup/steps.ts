@@ -3,10 +3,10 @@ import {
   mdiBellRingOutline,
   mdiDomain,
   mdiFileDocumentEditOutline,
-  mdiTransitConnectionHorizontal,
 } from '@mdi/js';
 
 import type { Schemas } from '../../shared/api/types';
+import { conveyorIcon } from '../../shared/theme/icons';
 import { formatCount } from '../../shared/utils/text';
 
 export interface SetupStep {
@@ -38,7 +38,7 @@ export const SETUP_STEPS: SetupStep[] = [
   {
     title: 'Add your conveyors',
     description: 'List each belt by the code that your crew knows it by.',
-    icon: mdiTransitConnectionHorizontal,
+    icon: conveyorIcon,
     path: '/conveyors',
     actionLabel: 'Add conveyors',
     getSummary: (progress) => summarise(progress.conveyorCount, 'conveyor'),

@@ -1,6 +1,7 @@
-import { mdiDomain, mdiTransitConnectionHorizontal } from '@mdi/js';
+import { mdiDomain } from '@mdi/js';
 
 import type { Section } from '../../shared/section';
+import { conveyorIcon } from '../../shared/theme/icons';
 
 export { SiteDialog } from './components/SiteDialog';
 
@@ -15,7 +16,7 @@ export const sitesSection: Section = {
 
 export const conveyorsSection: Section = {
   label: 'Conveyors',
-  icon: mdiTransitConnectionHorizontal,
+  icon: conveyorIcon,
   path: '/conveyors',
   group: 'setup',
   pages: { '': async () => (await import('./pages/ConveyorsPage')).ConveyorsPage },

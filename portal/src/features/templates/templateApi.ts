@@ -17,14 +17,10 @@ export function getTemplatesQuery(siteId: string) {
   });
 }
 
-export function getTemplate(templateId: string) {
-  return readBody(api.GET('/templates/{template_id}', identifyTemplate(templateId)));
-}
-
 export function getTemplateQuery(templateId: string) {
   return queryOptions({
     queryKey: ['template', templateId],
-    queryFn: () => getTemplate(templateId),
+    queryFn: () => readBody(api.GET('/templates/{template_id}', identifyTemplate(templateId))),
   });
 }
 

@@ -90,7 +90,7 @@ button.tile:hover {
   gap: 16px;
 }
 
-@media (max-width: 74em) {
+@media (width < 75em) {
   .columns {
     grid-template-columns: minmax(0, 1fr);
   }

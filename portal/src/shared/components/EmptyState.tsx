@@ -20,7 +20,7 @@ export function EmptyState({ icon, tone = 'ok', title, message, action }: EmptyS
       <Title order={2} mt={10}>
         {title}
       </Title>
-      <Text c="dimmed" size="sm" maw={420} mb={action ? 10 : 0}>
+      <Text c="dimmed" size="sm" maw={420} style={{ textWrap: 'balance' }} mb={action ? 10 : 0}>
         {message}
       </Text>
       {action}

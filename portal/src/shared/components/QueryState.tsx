@@ -4,6 +4,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { describeError, hasErrorCode } from '../api/errors';
+import { refreshQueries } from '../api/queryClient';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -38,7 +39,14 @@ interface Props<Data> {
 export function QueryState<Data>({ query, isPage, children }: Props<Data>) {
   const { data, error } = query;
   const isNotFound = hasErrorCode(error, 'not_found');
-  const retryProps = { children: 'Try again', onClick: () => void query.refetch() };
+  const retryProps = {
+    children: 'Try again',
+    onClick: () => {
+      void query.refetch();
+      // The page's other queries have usually failed for the same cause.
+      void refreshQueries();
+    },
+  };
 
   if (data !== undefined) {
     return (

@@ -13,11 +13,19 @@
   --input-bd-focus: var(--color-primary);
 }
 
+.input::placeholder {
+  color: var(--color-placeholder);
+}
+
 .input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
 
 .checkbox:not(:checked, [data-indeterminate], :disabled) {
+  border-color: var(--color-controlBorder);
+}
+
+.radio:not([data-checked]) {
   border-color: var(--color-controlBorder);
 }
 

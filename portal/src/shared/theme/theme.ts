@@ -33,6 +33,7 @@ const components: MantineThemeComponents = {
   Modal: {
     defaultProps: {
       centered: true,
+      overlayProps: { bg: colors.scrim },
       radius: 24,
       padding: 24,
       size: 520,
@@ -41,6 +42,7 @@ const components: MantineThemeComponents = {
     classNames: { title: classes.modalTitle, header: classes.modalHeader },
   },
   Popover: { defaultProps: { shadow: 'md' } },
+  RadioIndicator: { classNames: { indicator: classes.radio } },
   Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right' } },
   Switch: { defaultProps: { withThumbIndicator: false } },
   Tabs: { classNames: { tab: classes.tab } },
@@ -86,6 +88,7 @@ export const resolveCssVariables: CSSVariablesResolver = () => ({
   light: {
     '--mantine-color-dimmed': colors.textSecondary,
     '--mantine-color-placeholder': colors.placeholder,
+    '--mantine-color-disabled-color': colors.placeholder,
     '--mantine-color-error': tones.critical.text,
     '--mantine-color-default-border': colors.border,
     '--mantine-color-default-hover': colors.canvas,

@@ -3,7 +3,7 @@ import { isNotEmpty, useForm } from '@mantine/form';
 
 import type { Schemas, SiteEvent } from '../../../shared/api/types';
 import { FormDialog, Notice } from '../../../shared/components';
-import { formatCount } from '../../../shared/utils/text';
+import { formatCount, formatNumber } from '../../../shared/utils/text';
 import { showSuccess } from '../../../shared/utils/toasts';
 import { closeEvents } from '../eventApi';
 
@@ -36,7 +36,7 @@ export function CloseEventsDialog(props: { events: SiteEvent[]; onClose: () => v
       <Textarea
         label="Closing note"
         placeholder="What was done, or why no work is needed"
-        description={`${form.values.note.length} of 1,000 characters. Closing cannot be undone.`}
+        description={`${formatNumber(form.values.note.length)} of ${formatNumber(MAX_NOTE_LENGTH)} characters. Closing cannot be undone.`}
         maxLength={MAX_NOTE_LENGTH}
         autosize
         minRows={4}

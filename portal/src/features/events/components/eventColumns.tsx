@@ -1,3 +1,5 @@
+import { Box } from '@mantine/core';
+
 import type { Schemas, SiteEvent } from '../../../shared/api/types';
 import {
   type Column,
@@ -25,20 +27,46 @@ export const EVENT_COLUMNS: Column<SiteEvent, Schemas['EventSort']>[] = [
     label: 'Event',
     sortKey: 'title',
     render: (event) => (
-      <TitleCell title={event.title} subtitle={describeOrigin(event)} to={`/events/${event.id}`} />
+      <TitleCell
+        title={event.title}
+        subtitle={
+          <>
+            <Box component="span" hiddenFrom="lg">
+              {event.conveyorCode} ·{' '}
+            </Box>
+            {describeOrigin(event)}
+          </>
+        }
+        to={`/events/${event.id}`}
+      />
     ),
   },
   {
     label: 'Conveyor',
     sortKey: 'conveyor',
-    render: (event) => <span title={event.conveyorName}>{event.conveyorCode}</span>,
+    isSecondary: true,
+    render: (event) => (
+      <span title={event.conveyorName} style={{ overflowWrap: 'anywhere' }}>
+        {event.conveyorCode}
+      </span>
+    ),
   },
   {
     label: 'Priority',
     sortKey: 'priority',
     firstDirection: 'desc',
     isCompact: true,
-    render: (event) => <OutcomePill outcome={event.priority} />,
+    render: ({ priority, alert }) => (
+      <>
+        <OutcomePill outcome={priority} />
+        {/* Narrow screens have no Alerts column, and a failed alert must not be missed. */}
+        {alert.state === 'not_alerted' && (
+          <Box hiddenFrom="lg" mt={4}>
+            <AlertPill alert={alert} />
+          </Box>
+        )}
+      </>
+    ),
   },
   {
     label: 'Status',

@@ -54,7 +54,7 @@ export function InspectionsPage() {
       <Card isFlush>
         <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
           <SearchFilter
-            label="Search by template or technician"
+            label="Search inspections"
             value={filters.search}
             onChange={(search) => setFilters({ search })}
           />

@@ -20,11 +20,20 @@ export const RECIPIENT_COLUMNS: Column<Recipient, keyof typeof RECIPIENT_SORT_VA
     render: ({ name }) => <TitleCell title={name} leading={<PersonAvatar name={name} />} />,
   },
   { label: 'SMS', render: ({ phone }) => <PhoneNumber phone={phone} /> },
-  { label: 'Email', render: ({ email }) => email ?? <MissingValue>No email</MissingValue> },
+  {
+    label: 'Email',
+    render: ({ email }) =>
+      email ? (
+        <span style={{ overflowWrap: 'anywhere' }}>{email}</span>
+      ) : (
+        <MissingValue>No email</MissingValue>
+      ),
+  },
   {
     label: 'Listed as',
     sortKey: 'source',
     isCompact: true,
+    isSecondary: true,
     render: ({ source }) =>
       source === 'planner' ? (
         <Pill tone="info" label="Planner" />

@@ -1,5 +1,4 @@
 import { Anchor, Group } from '@mantine/core';
-import { mdiTransitConnectionHorizontal } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { Link } from 'react-router';
 
@@ -22,12 +21,12 @@ import { useDialog } from '../../../shared/hooks/useDialog';
 import { parseText, useUrlFilters } from '../../../shared/hooks/useUrlFilters';
 import { getConveyorsQuery } from '../../../shared/services/conveyorApi';
 import { useSite } from '../../../shared/session/workspace';
+import { conveyorIcon } from '../../../shared/theme/icons';
 import { matchesSearch } from '../../../shared/utils/text';
 import { ArchivableActions } from '../components/ArchivableActions';
 import { ConveyorDialog } from '../components/ConveyorDialog';
 import { archiveConveyor, restoreConveyor } from '../siteApi';
 
-const ICON = mdiTransitConnectionHorizontal;
 const RELATED_LISTS = { Templates: '/templates', Inspections: '/inspections', Events: '/events' };
 
 const SORT_VALUES = {
@@ -43,7 +42,7 @@ const COLUMNS: Column<Conveyor, keyof typeof SORT_VALUES>[] = [
       <TitleCell
         title={code}
         subtitle={name}
-        leading={<IconTile icon={ICON} tone={archivedAt ? 'neutral' : 'ok'} size={36} />}
+        leading={<IconTile icon={conveyorIcon} tone={archivedAt ? 'neutral' : 'ok'} size={36} />}
       />
     ),
   },
@@ -98,7 +97,7 @@ export function ConveyorsPage() {
           getRowId={(conveyor) => conveyor.id}
           onResetFilters={isFiltered ? resetFilters : undefined}
           empty={{
-            icon: ICON,
+            icon: conveyorIcon,
             title: 'No conveyors yet',
             message:
               'Add each conveyor by the code on its sign. Templates and idlers belong to it.',

@@ -14,7 +14,7 @@ import {
   type Question,
 } from '../questions';
 import classes from './builder.module.css';
-import { SortableList } from './SortableList';
+import { SortableItem, SortableList } from './SortableList';
 
 const OUTCOME_OPTIONS = Object.entries(OUTCOMES).map(([value, { label }]) => ({
   value: value as Outcome,
@@ -44,47 +44,50 @@ export function ChoiceEditor({ question, showsErrors, onChange }: Props) {
         Corrective raises an event. Critical also sends SMS and email alerts.
       </Input.Description>
       <SortableList
-        items={choices}
-        getLabel={(index) => `choice ${index + 1}`}
         onMove={(fromIndex, toIndex) => onChange(moveItem(choices, fromIndex, toIndex))}
-        renderItem={(choice, index, handle) => (
-          <div className={classes.choice}>
-            {handle}
-            <TextInput
-              aria-label={`Choice ${index + 1}`}
-              placeholder={PLACEHOLDERS[choice.outcome]}
-              maxLength={100}
-              value={choice.label}
-              error={showsErrors && findChoiceError(question, index)}
-              onChange={({ currentTarget }) =>
-                onChange(choices.with(index, { ...choice, label: currentTarget.value }))
-              }
-            />
-            <SelectMenu
-              name={`Outcome of choice ${index + 1}`}
-              value={choice.outcome}
-              options={OUTCOME_OPTIONS}
-              onChange={(outcome) => onChange(choices.with(index, { ...choice, outcome }))}
-              leftSection={<Icon path={OUTCOMES[choice.outcome].icon} size={16} />}
-              variant="light"
-              justify="space-between"
-              w={152}
-              px={12}
-              bg={tones[choice.outcome].background}
-              c={tones[choice.outcome].text}
-            />
-            <ActionIcon
-              aria-label={`Remove choice ${index + 1}`}
-              mt={4}
-              disabled={choices.length <= MIN_CHOICE_COUNT}
-              bg="transparent"
-              onClick={() => onChange(choices.toSpliced(index, 1))}
-            >
-              <Icon path={mdiClose} size={18} />
-            </ActionIcon>
-          </div>
-        )}
-      />
+      >
+        {choices.map((choice, index) => (
+          <SortableItem key={choice.id} id={choice.id} index={index} label={`choice ${index + 1}`}>
+            {(handle) => (
+              <div className={classes.choice}>
+                {handle}
+                <TextInput
+                  aria-label={`Choice ${index + 1}`}
+                  placeholder={PLACEHOLDERS[choice.outcome]}
+                  maxLength={100}
+                  value={choice.label}
+                  error={showsErrors && findChoiceError(question, index)}
+                  onChange={({ currentTarget }) =>
+                    onChange(choices.with(index, { ...choice, label: currentTarget.value }))
+                  }
+                />
+                <SelectMenu
+                  name={`Outcome of choice ${index + 1}`}
+                  value={choice.outcome}
+                  options={OUTCOME_OPTIONS}
+                  onChange={(outcome) => onChange(choices.with(index, { ...choice, outcome }))}
+                  leftSection={<Icon path={OUTCOMES[choice.outcome].icon} size={16} />}
+                  variant="light"
+                  justify="space-between"
+                  w={152}
+                  px={12}
+                  bg={tones[choice.outcome].background}
+                  c={tones[choice.outcome].text}
+                />
+                <ActionIcon
+                  aria-label={`Remove choice ${index + 1}`}
+                  mt={4}
+                  disabled={choices.length <= MIN_CHOICE_COUNT}
+                  bg="transparent"
+                  onClick={() => onChange(choices.toSpliced(index, 1))}
+                >
+                  <Icon path={mdiClose} size={18} />
+                </ActionIcon>
+              </div>
+            )}
+          </SortableItem>
+        ))}
+      </SortableList>
       <Button
         size="xs"
         variant="subtle"

@@ -1,100 +1,62 @@
 import { Button, Stack } from '@mantine/core';
-import {
-  mdiArrowDown,
-  mdiArrowUp,
-  mdiContentDuplicate,
-  mdiPlus,
-  mdiTrashCanOutline,
-} from '@mdi/js';
+import { mdiPlus } from '@mdi/js';
+import { memo } from 'react';
 
-import { Icon, type MenuAction } from '../../../shared/components';
-import { showUndo } from '../../../shared/utils/toasts';
+import { Icon } from '../../../shared/components';
+import { type QuestionCommands, useQuestionCommands } from '../hooks/useQuestionCommands';
 import type { TemplateEditor } from '../hooks/useTemplateEditor';
-import {
-  createQuestion,
-  duplicateQuestion,
-  MAX_QUESTION_COUNT,
-  moveItem,
-  type Question,
-} from '../questions';
+import { listQuestionActions } from '../questionActions';
+import { createQuestion, MAX_QUESTION_COUNT, type Question } from '../questions';
 import { QuestionCard } from './QuestionCard';
-import { SortableList } from './SortableList';
+import { SortableItem, SortableList } from './SortableList';
+
+interface ItemProps {
+  question: Question;
+  index: number;
+  questionCount: number;
+  isSelected: boolean;
+  showsErrors: boolean;
+  commands: QuestionCommands;
+}
+
+const QuestionItem = memo(function QuestionItem(props: ItemProps) {
+  const { index, questionCount, commands, ...cardProps } = props;
+  const { question, isSelected } = cardProps;
+  return (
+    <SortableItem id={question.id} index={index} label={`question ${index + 1}`}>
+      {(handle) => (
+        <QuestionCard
+          {...cardProps}
+          number={index + 1}
+          handle={handle}
+          actions={listQuestionActions(commands, question, index, questionCount)}
+          onToggle={() => commands.select(isSelected ? null : question.id)}
+          onChange={(changes) => commands.update(index, changes)}
+        />
+      )}
+    </SortableItem>
+  );
+});
 
 export function QuestionList({ editor }: { editor: TemplateEditor }) {
-  const { content, selectedId, selectQuestion, updateQuestions } = editor;
-  const { questions } = content;
+  const { questions } = editor.content;
+  const commands = useQuestionCommands(editor);
   const isFull = questions.length >= MAX_QUESTION_COUNT;
-
-  function insertQuestion(index: number, question: Question): void {
-    updateQuestions((current) =>
-      current.filter(({ id }) => id !== question.id).toSpliced(index, 0, question),
-    );
-    selectQuestion(question.id);
-  }
-
-  function moveQuestion(fromIndex: number, toIndex: number): void {
-    updateQuestions((current) => moveItem(current, fromIndex, toIndex));
-  }
-
-  function listActions(question: Question, index: number): MenuAction[] {
-    return [
-      {
-        label: 'Add a question below',
-        icon: mdiPlus,
-        isHidden: isFull,
-        onClick: () => insertQuestion(index + 1, createQuestion()),
-      },
-      {
-        label: 'Duplicate',
-        icon: mdiContentDuplicate,
-        isHidden: isFull,
-        onClick: () => insertQuestion(index + 1, duplicateQuestion(question)),
-      },
-      {
-        label: 'Move up',
-        icon: mdiArrowUp,
-        isHidden: index === 0,
-        onClick: () => moveQuestion(index, index - 1),
-      },
-      {
-        label: 'Move down',
-        icon: mdiArrowDown,
-        isHidden: index === questions.length - 1,
-        onClick: () => moveQuestion(index, index + 1),
-      },
-      {
-        label: 'Delete',
-        icon: mdiTrashCanOutline,
-        isDestructive: true,
-        onClick: () => {
-          updateQuestions((current) => current.toSpliced(index, 1));
-          showUndo(`Question ${index + 1} deleted`, () => insertQuestion(index, question));
-        },
-      },
-    ];
-  }
-
   return (
     <Stack gap={4}>
-      <SortableList
-        items={questions}
-        getLabel={(index) => `question ${index + 1}`}
-        onMove={moveQuestion}
-        renderItem={(question, index, handle) => (
-          <QuestionCard
+      <SortableList onMove={commands.move}>
+        {questions.map((question, index) => (
+          <QuestionItem
+            key={question.id}
             question={question}
-            number={index + 1}
-            handle={handle}
-            actions={listActions(question, index)}
-            isSelected={question.id === selectedId}
+            index={index}
+            questionCount={questions.length}
+            isSelected={question.id === editor.selectedId}
             showsErrors={editor.showsErrors}
-            onToggle={() => selectQuestion(question.id === selectedId ? null : question.id)}
-            onChange={(changes) =>
-              updateQuestions((current) => current.with(index, { ...current[index]!, ...changes }))
-            }
+            commands={commands}
           />
-        )}
-      />
+        ))}
+      </SortableList>
       <Button
         variant="default"
         radius={16}
@@ -102,7 +64,7 @@ export function QuestionList({ editor }: { editor: TemplateEditor }) {
         style={{ borderStyle: 'dashed' }}
         leftSection={<Icon path={mdiPlus} size={18} />}
         disabled={isFull}
-        onClick={() => insertQuestion(questions.length, createQuestion())}
+        onClick={() => commands.insert(questions.length, createQuestion())}
       >
         {isFull ? `A template takes ${MAX_QUESTION_COUNT} questions at most` : 'Add question'}
       </Button>

@@ -18,6 +18,7 @@ interface Props {
 
 export function SaveBar({ template, editor }: Props) {
   const { content, editCount, isDirty } = editor;
+  const hasChanges = isDirty || template.hasDraft;
   const nextVersion = template.currentVersion + 1;
 
   async function sendEdit(send: typeof saveDraft) {
@@ -78,7 +79,7 @@ export function SaveBar({ template, editor }: Props) {
   if (editor.isStale && isDirty && !draftSave.isPending) return <ConflictBar editor={editor} />;
   const storedStatus = template.hasDraft ? 'Draft saved. Phones do not have it yet.' : 'No changes';
   return (
-    <div className={classes.saveBar}>
+    <div className={classes.saveBar} data-idle={!hasChanges || undefined}>
       <Text
         size="sm"
         fw={isDirty ? 600 : 400}
@@ -96,10 +97,7 @@ export function SaveBar({ template, editor }: Props) {
       >
         Save draft
       </Button>
-      <Button
-        disabled={(!isDirty && !template.hasDraft) || draftSave.isPending}
-        onClick={handlePublish}
-      >
+      <Button disabled={!hasChanges || draftSave.isPending} onClick={handlePublish}>
         Publish
       </Button>
     </div>

@@ -5,17 +5,14 @@ import type { ReactNode } from 'react';
 import { Icon } from '../../../shared/components';
 import classes from './builder.module.css';
 
-interface Props<Item> {
-  items: Item[];
-  /** Names an item for its handle: "question 3". */
-  getLabel: (index: number) => string;
+interface ListProps {
   onMove: (fromIndex: number, toIndex: number) => void;
-  renderItem: (item: Item, index: number, handle: ReactNode) => ReactNode;
+  /** A `SortableItem` each. */
+  children: ReactNode;
 }
 
 /** Reordered by dragging a handle, or with Space and the arrow keys on it. */
-export function SortableList<Item extends { id: string }>(props: Props<Item>) {
-  const { items, getLabel, onMove, renderItem } = props;
+export function SortableList({ onMove, children }: ListProps) {
   return (
     <DragDropContext
       onDragEnd={({ source, destination }) => {
@@ -23,31 +20,37 @@ export function SortableList<Item extends { id: string }>(props: Props<Item>) {
       }}
     >
       <Droppable droppableId="list">
-        {(list) => (
-          <div ref={list.innerRef} {...list.droppableProps}>
-            {items.map((item, index) => (
-              <Draggable key={item.id} draggableId={item.id} index={index}>
-                {({ innerRef, draggableProps, dragHandleProps }) => (
-                  <div ref={innerRef} {...draggableProps} className={classes.sortableItem}>
-                    {renderItem(
-                      item,
-                      index,
-                      <div
-                        className={classes.handle}
-                        aria-label={`Reorder ${getLabel(index)}`}
-                        {...dragHandleProps}
-                      >
-                        <Icon path={mdiDragVertical} />
-                      </div>,
-                    )}
-                  </div>
-                )}
-              </Draggable>
-            ))}
-            {list.placeholder}
+        {({ innerRef, droppableProps, placeholder }) => (
+          <div ref={innerRef} {...droppableProps}>
+            {children}
+            {placeholder}
           </div>
         )}
       </Droppable>
     </DragDropContext>
+  );
+}
+
+interface ItemProps {
+  id: string;
+  index: number;
+  /** Names the item for its handle: "question 3". */
+  label: string;
+  children: (handle: ReactNode) => ReactNode;
+}
+
+export function SortableItem({ id, index, label, children }: ItemProps) {
+  return (
+    <Draggable draggableId={id} index={index}>
+      {({ innerRef, draggableProps, dragHandleProps }) => (
+        <div ref={innerRef} {...draggableProps} className={classes.sortableItem}>
+          {children(
+            <div className={classes.handle} aria-label={`Reorder ${label}`} {...dragHandleProps}>
+              <Icon path={mdiDragVertical} />
+            </div>,
+          )}
+        </div>
+      )}
+    </Draggable>
   );
 }

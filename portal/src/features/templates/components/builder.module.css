@@ -99,7 +99,12 @@
   box-shadow: var(--mantine-shadow-lg);
 }
 
-@media (max-width: 74em) {
+.saveBar[data-idle] {
+  position: static;
+  box-shadow: none;
+}
+
+@media (width < 75em) {
   .columns {
     grid-template-columns: minmax(0, 1fr) 250px;
     gap: 16px;

@@ -1,7 +1,7 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { Schemas } from '../../../shared/api/types';
-import type { Content, Question } from '../questions';
+import type { Content } from '../questions';
 import type { Template } from '../templateApi';
 
 export type TemplateEditor = ReturnType<typeof useTemplateEditor>;
@@ -12,22 +12,19 @@ export type TemplateEditor = ReturnType<typeof useTemplateEditor>;
  */
 export function useTemplateEditor(template: Template) {
   const [edit, setEdit] = useState<Schemas['TemplateEdit'] | null>(null);
-  const storedEdit = { content: template.content, editCount: template.editCount };
-  const { content, editCount } = edit ?? storedEdit;
+  const { content, editCount } = edit ?? template;
   const [selectedId, selectQuestion] = useState(content.questions[0]?.id ?? null);
   const [showsErrors, setShowsErrors] = useState(false);
   const isDirty = edit !== null && JSON.stringify(content) !== JSON.stringify(template.content);
 
-  function updateContent(update: (content: Content) => Content): void {
-    setEdit((previousEdit) => {
-      const base = previousEdit ?? storedEdit;
-      return { ...base, content: update(base.content) };
-    });
-  }
-
-  function updateQuestions(update: (questions: Question[]) => Question[]): void {
-    updateContent((current) => ({ ...current, questions: update(current.questions) }));
-  }
+  const updateContent = useCallback(
+    (update: (content: Content) => Content) =>
+      setEdit((previousEdit) => {
+        const base = previousEdit ?? template;
+        return { content: update(base.content), editCount: base.editCount };
+      }),
+    [template],
+  );
 
   /** Takes the server's result, and keeps whatever was typed while `sentContent` was saving. */
   function finishSave(sentContent: Content, savedTemplate: Template): void {
@@ -49,7 +46,6 @@ export function useTemplateEditor(template: Template) {
     showsErrors,
     setShowsErrors,
     updateContent,
-    updateQuestions,
     finishSave,
     discardEdit: () => setEdit(null),
     /** Lets the next save replace what someone else saved. */

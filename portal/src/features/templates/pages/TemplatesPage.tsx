@@ -43,7 +43,8 @@ export function TemplatesPage() {
       (!filters.conveyorId || conveyorId === filters.conveyorId) &&
       matchesSearch(filters.search, [name, conveyorCode, conveyorName]),
   });
-  const conveyors = useQuery(getConveyorsQuery(site.id)).data?.filter((item) => !item.archivedAt);
+  const conveyorsQuery = useQuery(getConveyorsQuery(site.id));
+  const conveyors = conveyorsQuery.data?.filter((item) => !item.archivedAt);
   const newDialog = useDialog();
   const copyDialog = useDialog<TemplateSummary>();
   const addButton =
@@ -90,7 +91,7 @@ export function TemplatesPage() {
           }}
         />
       </Card>
-      {newDialog.isOpen && (
+      {newDialog.isOpen && !conveyorsQuery.isPending && (
         <NewTemplateDialog conveyors={conveyors ?? []} onClose={newDialog.close} />
       )}
       {copyDialog.subject && (

@@ -18,7 +18,7 @@ export function TitleCell({ title, subtitle, leading, to }: Props) {
   return (
     <Group gap={12} wrap="nowrap">
       {leading}
-      <div>
+      <div className={classes.cellText}>
         {to ? (
           <Link className={classes.cellTitle} to={to} state={{ origin: location }} data-row-link>
             {title}

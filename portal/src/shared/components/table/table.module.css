@@ -56,8 +56,6 @@ input.searchInput {
 .table td {
   height: 56px;
   border-top: 1px solid var(--color-divider);
-  font-variant-numeric: tabular-nums;
-  overflow-wrap: anywhere;
 }
 
 .table [data-compact] {
@@ -67,6 +65,7 @@ input.searchInput {
 }
 
 .table [data-numeric] {
+  font-variant-numeric: tabular-nums;
   text-align: right;
 }
 
@@ -96,9 +95,13 @@ input.searchInput {
   color: var(--color-text);
 }
 
+.cellText {
+  min-width: 72px;
+  overflow-wrap: anywhere;
+}
+
 .cellTitle {
   color: var(--color-text);
-  font-variant-numeric: normal;
   font-weight: 600;
   text-decoration: none;
 }
@@ -116,12 +119,17 @@ a.cellTitle:hover {
   border-top: 1px solid var(--color-divider);
 }
 
-@media (max-width: 74em) {
+@media (width < 75em) {
   .table [data-secondary] {
     display: none;
   }
 
+  .table :is(th, td) {
+    padding-inline: 8px;
+  }
+
   .search {
+    flex-basis: 160px;
     max-width: none;
   }
 }
