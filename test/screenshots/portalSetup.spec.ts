@@ -1,8 +1,9 @@
 import { getDemoAccount } from '../e2e/support/demoAccounts';
+import { API_URL } from '../e2e/support/environment';
 import { expect } from '../e2e/support/fixtures';
 import { findUrl, waitForMessage } from '../e2e/support/messages';
 import { setPassword } from '../e2e/support/Portal';
-import { callApiAs, createTestSite } from '../e2e/support/server';
+import { callApiAs, createTestSite, getAccessToken, submitInspection } from '../e2e/support/server';
 import { definePortalTour } from './portalTour';
 
 const SITE_PAGES = ['setup', 'conveyors', 'templates', 'users', 'alert-recipients'];
@@ -101,5 +102,32 @@ definePortalTour('accounts', async ({ portal, capture }) => {
     await page.goto('about:blank');
     await page.setContent(html!);
     await capture(`email-${name}`);
+  }
+});
+
+definePortalTour('long text', async ({ portal, capture }) => {
+  const site = await createTestSite();
+  const { admin } = site.users;
+  const name = `Overland-transfer-${'W'.repeat(30)} to the northern stockyard reclaim tunnel`;
+  const token = await getAccessToken(admin);
+  const put = (path: string, data: object) =>
+    portal.page.request.put(`${API_URL}${path}`, {
+      data,
+      headers: { Authorization: `Bearer ${token}` },
+      failOnStatusCode: true,
+    });
+  await put(`/sites/${site.siteId}`, { name, timezone: 'UTC' });
+  await put(`/conveyors/${site.conveyorId}`, { code: name.slice(0, 40), name });
+  const details = { name, email: `${'long.'.repeat(8)}${admin.email}`, role: 'admin' };
+  await submitInspection(site, ['Rubbing on structure', 'Guard missing'], name.repeat(9));
+  await portal.openAs(admin);
+  await put(`/sites/${site.siteId}/users/${admin.id}`, { details, siteIds: [site.siteId] });
+  for (const section of ['events', 'inspections', 'templates', 'users', 'conveyors', 'sites']) {
+    await portal.open(`/${section}`);
+    await capture(`long-${section}`);
+    const recordLink = portal.page.locator('[data-row-link]').first();
+    if (!(await recordLink.isVisible())) continue;
+    await portal.page.goto(await recordLink.evaluate((link: HTMLAnchorElement) => link.href));
+    await capture(`long-${section}-record`);
   }
 });
