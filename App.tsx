@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useIncomingLinks } from './src/features/scanner/hooks/useIncomingLinks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { DialogHost } from './src/shared/components/DialogHost';
 import { ToastHost } from './src/shared/components/toast';
@@ -26,6 +27,7 @@ export function App({ device, sessionManager }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
   const isRestoring = useAuthStore((state) => state.status === 'restoring');
   const isReady = (areFontsLoaded || fontError !== null) && !isRestoring;
+  useIncomingLinks(device.links);
 
   useEffect(() => {
     void sessionManager.restoreSession();

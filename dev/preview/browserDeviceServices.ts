@@ -10,6 +10,7 @@ import { expoPhotoPicker } from '../../src/shared/device/expo/photoPicker';
 import { expoSqlite } from '../../src/shared/device/expo/sqlite';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { browserPhotoFiles } from './browserPhotoFiles';
+import { browserScanner } from './browserScanner';
 import { previewOptions } from './previewOptions';
 
 const secureStorage: SecureStorage = {
@@ -66,4 +67,6 @@ export const browserDeviceServices: DeviceServices = {
   location,
   systemUi,
   DatePicker: BrowserDatePicker,
+  scanner: browserScanner,
+  links: { getInitialUrl: async () => previewOptions.link, subscribe: () => () => {} },
 };

@@ -6,4 +6,5 @@ export const previewOptions = {
   fontScale: Number(parameters.get('fontScale') ?? 1),
   isCameraDenied: parameters.get('camera') === 'denied',
   isLibraryDenied: parameters.get('library') === 'denied',
+  link: parameters.get('link'),
 };

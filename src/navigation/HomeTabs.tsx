@@ -5,6 +5,7 @@ import { FixedHomeHeader, HomeTabLayout } from '../features/home/components/Home
 import { NoSiteScreen } from '../features/home/screens/NoSiteScreen';
 import { IdlersScreen } from '../features/idlers/screens/IdlersScreen';
 import { InspectScreen } from '../features/inspections/screens/InspectScreen';
+import { useOpenPendingLink } from '../features/scanner/hooks/useIncomingLinks';
 import { useSelectedSite } from '../shared/hooks/useSites';
 import { useCaptureRecovery } from '../shared/photos/usePhotos';
 import { useCurrentUser } from '../shared/session/contexts';
@@ -16,6 +17,7 @@ export function HomeTabs() {
   const { role } = useCurrentUser();
   const site = useSelectedSite();
   useCaptureRecovery();
+  useOpenPendingLink();
   if (!site) return <NoSiteScreen />;
 
   // Each tab is keyed by site, so that filters and scroll positions do not carry over.

@@ -8,11 +8,14 @@ import { CloseEventScreen } from '../features/events/screens/CloseEventScreen';
 import { EventDetailScreen } from '../features/events/screens/EventDetailScreen';
 import { RollerDetailScreen } from '../features/idlers/screens/RollerDetailScreen';
 import { RollerLogFormScreen } from '../features/idlers/screens/RollerLogFormScreen';
+import { ConveyorScreen } from '../features/inspections/screens/ConveyorScreen';
 import { InspectionDetailScreen } from '../features/inspections/screens/InspectionDetailScreen';
 import { InspectionReviewScreen } from '../features/inspections/screens/InspectionReviewScreen';
 import { InspectionStepScreen } from '../features/inspections/screens/InspectionStepScreen';
 import { QuestionListScreen } from '../features/inspections/screens/QuestionListScreen';
 import { PhotoViewerScreen } from '../features/photos/screens/PhotoViewerScreen';
+import { LabelScreen } from '../features/scanner/screens/LabelScreen';
+import { ScannerScreen } from '../features/scanner/screens/ScannerScreen';
 import { DataCollectionScreen } from '../features/settings/screens/DataCollectionScreen';
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SessionContext, UserContext } from '../shared/session/contexts';
@@ -56,6 +59,9 @@ export function RootNavigator() {
               />
               <Stack.Screen name="Settings" component={SettingsScreen} />
               <Stack.Screen name="DataCollection" component={DataCollectionScreen} />
+              <Stack.Screen name="Scanner" component={ScannerScreen} />
+              <Stack.Screen name="Label" component={LabelScreen} options={{ animation: 'none' }} />
+              <Stack.Screen name="Conveyor" component={ConveyorScreen} />
             </Stack.Navigator>
           </NavigationContainer>
         </QueryClientProvider>

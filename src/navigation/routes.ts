@@ -25,6 +25,9 @@ export type RootStackParamList = {
   PhotoViewer: { photoIds: string[]; index: number; isRemovable: boolean };
   Settings: undefined;
   DataCollection: undefined;
+  Scanner: undefined;
+  Label: { link: string };
+  Conveyor: { siteId: string; conveyorId: string };
 };
 
 export type ScreenProps<Name extends keyof RootStackParamList> = NativeStackScreenProps<

@@ -1,5 +1,6 @@
 import { Emitter } from '../../src/shared/utils/Emitter';
 import { technician } from '../helpers/builders';
+import { FakeCameraView } from './FakeCameraView';
 import type { FakeServer } from './FakeServer';
 import { FakeSocket } from './FakeSocket';
 import { FakeSqlite } from './FakeSqlite';
@@ -13,6 +14,7 @@ export function createFakeDeviceServices(server: FakeServer) {
   const sockets: FakeSocket[] = [];
   const networkChanged = new Emitter<boolean>();
   const foregrounded = new Emitter();
+  const urlOpened = new Emitter<string>();
   const backButtonListeners: (() => void)[] = [];
   const requestGrant = jest.fn();
   const signInAs = (userId: string) =>
@@ -29,6 +31,7 @@ export function createFakeDeviceServices(server: FakeServer) {
     sockets,
     signInAs,
     returnToForeground: () => foregrounded.emit(),
+    openUrl: (url: string) => urlOpened.emit(url),
     pressBackButton: () => backButtonListeners.at(-1)?.(),
     setConnected(isConnected: boolean) {
       server.isReachable = isConnected;
@@ -64,6 +67,15 @@ export function createFakeDeviceServices(server: FakeServer) {
         return sockets.at(-1) as unknown as WebSocket;
       },
       subscribe: (listener: (isConnected: boolean) => void) => networkChanged.subscribe(listener),
+    },
+    scanner: {
+      requestPermission: jest.fn(async () => true),
+      hasPermission: async () => true,
+      CameraView: FakeCameraView,
+    },
+    links: {
+      getInitialUrl: jest.fn(async (): Promise<string | null> => null),
+      subscribe: (listener: (url: string) => void) => urlOpened.subscribe(listener),
     },
     systemUi: {
       openSettings: jest.fn(async () => {}),

@@ -1,5 +1,6 @@
 import { eventsSection } from '../features/events';
 import { inspectionsSection } from '../features/inspections';
+import { labelsSection } from '../features/labels';
 import { recipientsSection } from '../features/recipients';
 import { setupSection } from '../features/setup';
 import { conveyorsSection, sitesSection } from '../features/sites';
@@ -11,6 +12,7 @@ import type { Section } from '../shared/section';
 export const sections: [Section, ...Section[]] = [
   eventsSection,
   inspectionsSection,
+  labelsSection,
   conveyorsSection,
   templatesSection,
   usersSection,

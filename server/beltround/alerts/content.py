@@ -20,7 +20,7 @@ class AlertContent:
 
 def build_alert_content(event: Event, site: SiteModel, public_url: str) -> AlertContent:
     event_url = f"{public_url}/portal/events/{event.id}"
-    station = [_describe_station(event.station)] if event.station else []
+    station = [describe_station(event.station)] if event.station else []
     location = ", ".join([event.conveyor_code, *station, site.name])
     title = _shorten_title(event.title)
     context = {
@@ -43,7 +43,7 @@ def build_alert_content(event: Event, site: SiteModel, public_url: str) -> Alert
 def _list_details(event: Event, site: SiteModel) -> list[tuple[str, str]]:
     details = [("Site", site.name), ("Conveyor", f"{event.conveyor_code} · {event.conveyor_name}")]
     if event.station:
-        details.append(("Station", _describe_station(event.station)))
+        details.append(("Station", describe_station(event.station)))
     if fault := event.fault:
         details.append(("Roller", f"{format_slot(fault.slot)} · {fault.part_number}"))
     if inspection := event.inspection:
@@ -59,7 +59,7 @@ def _list_details(event: Event, site: SiteModel) -> list[tuple[str, str]]:
     return details
 
 
-def _describe_station(station: EventStation) -> str:
+def describe_station(station: EventStation) -> str:
     """Name the position too, because a carry and a return station may share a code."""
     return f"{station.code} ({station.position}) at {format_chainage(station.chainage)}"
 

@@ -1,15 +1,17 @@
 """Chooses the labels of a conveyor."""
 
 from collections.abc import Sequence
+from typing import Any
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Row, func, select
 from sqlalchemy.orm import Session
 
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.idlers.labels import format_chainage
 from beltround.idlers.models import IdlerStationModel
 from beltround.reports.links import build_conveyor_link, build_station_link
-from beltround.reports.schemas import Label, LabelQuery, LabelSummary
+from beltround.reports.qr_codes import encode_qr_code
+from beltround.reports.schemas import Label, LabelPreview, LabelQuery, LabelSummary
 from beltround.reports.sheet_layouts import SHEET_LAYOUTS
 from beltround.sites.models import ConveyorModel, SiteModel
 
@@ -51,9 +53,13 @@ def summarize_labels(labels: Sequence[Label], query: LabelQuery) -> LabelSummary
     return LabelSummary(
         label_count=len(labels),
         sheet_count=SHEET_LAYOUTS[query.sheet].count_sheets(query.used_label_count + len(labels)),
-        first_label=labels[0],
-        last_label=labels[-1],
+        first_label=_build_preview(labels[0]),
+        last_label=_build_preview(labels[-1]),
     )
+
+
+def _build_preview(label: Label) -> LabelPreview:
+    return LabelPreview(**dict(label), qr_code_svg=encode_qr_code(label.link).to_svg(scale=4))
 
 
 def _validate_request(conveyor: ConveyorModel, query: LabelQuery) -> None:
@@ -68,7 +74,7 @@ def _validate_request(conveyor: ConveyorModel, query: LabelQuery) -> None:
 
 def _list_stations(
     session: Session, conveyor: ConveyorModel, query: LabelQuery
-) -> Sequence[IdlerStationModel]:
+) -> Sequence[Row[*tuple[Any, ...]]]:
     filters: list[ColumnElement[bool]] = [
         IdlerStationModel.conveyor_id == conveyor.id,
         IdlerStationModel.archived_at.is_(None),
@@ -92,8 +98,8 @@ def _list_stations(
         detail = f"“{from_code}” comes after “{to_code}”. Stations run from tail to head."
         raise ApiError(ErrorCode.INVALID_INPUT, detail)
 
-    stations = session.scalars(
-        select(IdlerStationModel)
+    stations = session.execute(
+        select(IdlerStationModel.__table__)
         .where(*filters, IdlerStationModel.chainage.between(start, end))
         .order_by(IdlerStationModel.chainage, IdlerStationModel.position, IdlerStationModel.id)
         .limit(MAX_STATION_COUNT + 1)

@@ -3,13 +3,13 @@
 from dataclasses import dataclass
 
 from beltround.inspection_templates.schemas import Choice, Outcome, Question
-from beltround.inspections.schemas import Answer, InspectionDetail, InspectionEvent
+from beltround.inspections.schemas import AnswerDetail, InspectionDetail, InspectionEvent
 
 
 @dataclass(frozen=True)
 class ReportItem:
     question: Question
-    answer: Answer | None
+    answer: AnswerDetail | None
     choice: Choice | None
     event: InspectionEvent | None
 

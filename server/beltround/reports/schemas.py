@@ -44,11 +44,15 @@ class Label(Schema):
     site_name: str
 
 
+class LabelPreview(Label):
+    qr_code_svg: str
+
+
 class LabelSummary(Schema):
     label_count: int
     sheet_count: int
-    first_label: Label
-    last_label: Label
+    first_label: LabelPreview
+    last_label: LabelPreview
 
 
 @dataclass(frozen=True)

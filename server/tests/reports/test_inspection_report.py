@@ -6,6 +6,7 @@ from PIL import Image
 
 from beltround.reports.pdf import photos
 from tests.support.api import assert_problem, read_json, run_in_parallel
+from tests.support.idlers import get_roller
 from tests.support.pdf_files import list_image_sizes, open_pdf, read_text
 from tests.support.records import build_answers, encode_image, submit_inspection, upload_photo
 from tests.support.templates import build_edit
@@ -57,6 +58,11 @@ def test_finding_shows_the_status_of_its_event(technician, planner):
     read_json(planner.post(f"/events/{event['id']}/acknowledge"))
     response = planner.get(f"/inspections/{inspection['id']}/report")
     assert "Event acknowledged" in read_text(open_pdf(response))
+
+
+def test_finding_names_its_station(technician):
+    answers = build_answers("corrective", stationId=get_roller(technician)["stationId"])
+    assert "Station C-0001 (carry) at 1.2 m" in read_text(create_report(technician, answers))
 
 
 def test_uses_the_wording_of_the_answered_version(technician, admin, site):

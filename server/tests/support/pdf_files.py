@@ -1,3 +1,6 @@
+import json
+import sys
+
 import pypdfium2
 import zxingcpp
 
@@ -34,3 +37,8 @@ def scan_links(document):
 def list_image_sizes(document):
     image_type = pypdfium2.raw.FPDF_PAGEOBJ_IMAGE
     return [image.get_px_size() for page in document for image in page.get_objects([image_type])]
+
+
+if __name__ == "__main__":
+    # The end-to-end tests pipe a downloaded file through this.
+    print(json.dumps(scan_links(pypdfium2.PdfDocument(sys.stdin.buffer.read()))))

@@ -91,6 +91,28 @@ export interface DatePickerProps {
   onDismiss: () => void;
 }
 
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Called again and again while a QR code is in view. */
+  onScan: (text: string) => void;
+  /** The camera could not start. */
+  onError: () => void;
+}
+
+export interface Scanner {
+  requestPermission(): Promise<boolean>;
+  /** Never prompts. */
+  hasPermission(): Promise<boolean>;
+  /** Fills its parent. The camera runs while it is mounted. */
+  CameraView: ComponentType<ScannerViewProps>;
+}
+
+/** URLs that the OS opens in this app. */
+export interface Links {
+  getInitialUrl(): Promise<string | null>;
+  subscribe(listener: (url: string) => void): Unsubscribe;
+}
+
 /** Everything that the app needs from the phone. The entry point supplies it. */
 export interface DeviceServices {
   secureStorage: SecureStorage;
@@ -103,4 +125,6 @@ export interface DeviceServices {
   systemUi: SystemUi;
   /** Open while it is mounted: in place, or as a dialog. Unmount it after either callback. */
   DatePicker: ComponentType<DatePickerProps>;
+  scanner: Scanner;
+  links: Links;
 }

@@ -8,10 +8,22 @@ import { home } from './en/home';
 import { idlers } from './en/idlers';
 import { inspections } from './en/inspections';
 import { photos } from './en/photos';
+import { scanner } from './en/scanner';
 import { settings } from './en/settings';
 import { sync } from './en/sync';
 
-const translation = { ...common, auth, events, home, idlers, inspections, photos, settings, sync };
+const translation = {
+  ...common,
+  auth,
+  events,
+  home,
+  idlers,
+  inspections,
+  photos,
+  scanner,
+  settings,
+  sync,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

@@ -8,6 +8,8 @@ export interface PhoneSettings {
   fontScale?: number;
   camera?: 'denied';
   library?: 'denied';
+  /** The link that opens the app. */
+  link?: string;
 }
 
 /** The app in the browser preview, driven as its user would. */
@@ -21,14 +23,14 @@ export class Phone {
     await this.page.goto(`${PREVIEW_URL}/?${query}`);
   }
 
-  async signIn({ email, password }: Account) {
+  async signIn({ email, password }: Account, expectedButton = 'Settings') {
     const popupPromise = this.page.waitForEvent('popup');
     await this.tap(/Sign in with your organisation|Try again/);
     const popup = await popupPromise;
     await popup.getByLabel('Email').fill(email);
     await popup.getByLabel('Password', { exact: true }).fill(password);
     await popup.getByRole('button', { name: 'Sign in' }).click();
-    await expect(this.getButton('Settings')).toBeVisible();
+    await expect(this.getButton(expectedButton)).toBeVisible();
   }
 
   async launchAs(account: Account, settings: PhoneSettings = {}) {

@@ -22,3 +22,8 @@ export function getInspectionQuery(inspectionId: string) {
     queryFn: () => readBody(api.GET('/inspections/{inspection_id}', { params })),
   });
 }
+
+export function downloadInspectionReport(inspectionId: string) {
+  const params = { path: { inspection_id: inspectionId } };
+  return saveDownload(api.GET('/inspections/{inspection_id}/report', { params, parseAs: 'blob' }));
+}

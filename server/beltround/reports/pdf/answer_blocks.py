@@ -8,6 +8,7 @@ from uuid import UUID
 from reportlab.lib.units import mm
 from reportlab.platypus import Flowable, Image, Table
 
+from beltround.alerts.content import describe_station
 from beltround.inspection_templates.schemas import Outcome
 from beltround.reports.pdf import theme
 from beltround.reports.pdf.report_page import CONTENT_WIDTH
@@ -33,8 +34,13 @@ PhotoPaths = Mapping[UUID, Path]
 def build_finding(item: ReportItem, photo_paths: PhotoPaths) -> Table:
     _symbol, _word, tone = OUTCOME_APPEARANCES[item.outcome]
     details = _build_details(item, photo_paths)
+    facts = []
+    if item.answer and item.answer.station:
+        facts.append(f"Station {describe_station(item.answer.station)}")
     if item.event:
-        details.insert(0, build_paragraph(f"Event {item.event.status}", 9, theme.SECONDARY_TEXT))
+        facts.append(f"Event {item.event.status}")
+    if facts:
+        details.insert(0, build_paragraph(" · ".join(facts), 9, theme.SECONDARY_TEXT))
     style = [
         ("BACKGROUND", (0, 0), (-1, 0), tone.background),
         ("BOX", (0, 0), (-1, -1), 0.5, theme.BORDER),

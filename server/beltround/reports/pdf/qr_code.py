@@ -2,21 +2,17 @@
 
 import re
 
-import zxingcpp
 from reportlab.lib.colors import black
 from reportlab.pdfgen.canvas import Canvas
 
-# Level Q still reads with about a quarter of the code under dirt.
-ERROR_CORRECTION_LEVEL = "Q"
+from beltround.reports.qr_codes import encode_qr_code
+
 _DARK_RUN = re.compile(b"\x00+")
 
 
 def draw_qr_code(canvas: Canvas, text: str, left: float, bottom: float, size: float) -> None:
     """`size` includes the blank margin that scanners need."""
-    barcode = zxingcpp.create_barcode(
-        text, zxingcpp.BarcodeFormat.QRCode, ec_level=ERROR_CORRECTION_LEVEL
-    )
-    image = barcode.to_image(scale=1, add_quiet_zones=True)
+    image = encode_qr_code(text).to_image(scale=1, add_quiet_zones=True)
     # The stubs omit that `Image` implements the buffer protocol.
     pixels, width = bytes(image), image.shape[1]  # type: ignore[call-overload]
     # The margin ends each row's last run, so no run continues into the next row.

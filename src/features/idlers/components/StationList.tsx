@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { StationFilter } from '../../../navigation/routes';
 import { LoadState } from '../../../shared/components/LoadState';
+import { ScanRow } from '../../../shared/components/ScanRow';
 import { TabList } from '../../../shared/components/TabList';
 import type { StationState } from '../../../shared/database/schema';
 import { useStationListScroll } from '../hooks/useStationListScroll';
@@ -74,7 +75,11 @@ export function StationList({ conveyor, conveyors, notices }: StationListProps) 
           <>
             {notices}
             <ConveyorSummaryCard conveyor={conveyor} conveyors={conveyors} strip={strip} />
-            {hasStations && <StationSearch conveyor={conveyor} onSelect={openSearchResult} />}
+            {hasStations && (
+              <ScanRow>
+                <StationSearch conveyor={conveyor} onSelect={openSearchResult} />
+              </ScanRow>
+            )}
             {hasStations && (
               <StationFilterBar faults={conveyor.faults} filter={filter} onChange={setFilter} />
             )}

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../../shared/api/types';
 import { Chip } from '../../../shared/components/Chip';
+import { ScanRow } from '../../../shared/components/ScanRow';
 import { WrapRow } from '../../../shared/components/Stack';
 import { OwnEventList } from '../../events';
 import { ConveyorList } from '../components/ConveyorList';
@@ -15,7 +16,11 @@ export function InspectScreen({ site }: { site: Site }) {
   const { t } = useTranslation();
   const [section, setSection] = useState<InspectSection>('conveyors');
   const [historyKind, setHistoryKind] = useState<(typeof HISTORY_KINDS)[number]>('inspections');
-  const sectionTabs = <SectionTabs selected={section} onSelect={setSection} />;
+  const sectionTabs = (
+    <ScanRow isCompact>
+      <SectionTabs selected={section} onSelect={setSection} />
+    </ScanRow>
+  );
   if (section === 'conveyors') return <ConveyorList siteId={site.id} header={sectionTabs} />;
 
   const header = (

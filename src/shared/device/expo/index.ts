@@ -1,10 +1,12 @@
 import type { DeviceServices } from '../DeviceServices';
 import { expoAuthorizationBrowser } from './authorizationBrowser';
 import { ExpoDatePicker } from './DatePicker';
+import { expoLinks } from './links';
 import { expoLocation } from './location';
 import { expoNetwork } from './network';
 import { expoPhotoFiles } from './photoFiles';
 import { expoPhotoPicker } from './photoPicker';
+import { expoScanner } from './scanner';
 import { expoSecureStorage } from './secureStorage';
 import { expoSqlite } from './sqlite';
 import { expoSystemUi } from './systemUi';
@@ -19,4 +21,6 @@ export const expoDeviceServices: DeviceServices = {
   network: expoNetwork,
   systemUi: expoSystemUi,
   DatePicker: ExpoDatePicker,
+  scanner: expoScanner,
+  links: expoLinks,
 };

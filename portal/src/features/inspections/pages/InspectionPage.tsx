@@ -7,6 +7,7 @@ import {
   Card,
   CardColumns,
   Coordinates,
+  DownloadButton,
   FactList,
   OUTCOMES,
   Page,
@@ -18,7 +19,7 @@ import { useRecordSite, useSite } from '../../../shared/session/workspace';
 import { formatConveyor } from '../../../shared/utils/text';
 import { buildAnswerItems, listFindings } from '../answerItems';
 import { AnswerList } from '../components/AnswerList';
-import { getInspectionQuery } from '../inspectionApi';
+import { downloadInspectionReport, getInspectionQuery } from '../inspectionApi';
 
 type Props = { inspection: Schemas['InspectionDetail'] };
 
@@ -31,6 +32,13 @@ export function InspectionPage() {
       title={inspection?.templateName ?? 'Inspection'}
       description={inspection && formatConveyor(inspection.conveyorCode, inspection.conveyorName)}
       parent={{ label: 'Inspections', path: '/inspections' }}
+      actions={
+        inspection && (
+          <DownloadButton download={() => downloadInspectionReport(inspection.id)}>
+            PDF report
+          </DownloadButton>
+        )
+      }
     >
       <QueryState query={query} isPage>
         {(inspection) => <InspectionReport inspection={inspection} />}

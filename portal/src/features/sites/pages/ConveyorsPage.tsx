@@ -27,7 +27,12 @@ import { ArchivableActions } from '../components/ArchivableActions';
 import { ConveyorDialog } from '../components/ConveyorDialog';
 import { archiveConveyor, restoreConveyor } from '../siteApi';
 
-const RELATED_LISTS = { Templates: '/templates', Inspections: '/inspections', Events: '/events' };
+const RELATED_LISTS = {
+  Templates: '/templates',
+  Inspections: '/inspections',
+  Events: '/events',
+  Labels: '/labels',
+};
 
 const SORT_VALUES = {
   code: (conveyor: Conveyor) => conveyor.code,

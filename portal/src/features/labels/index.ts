@@ -1,0 +1,11 @@
+import { mdiQrcode } from '@mdi/js';
+
+import type { Section } from '../../shared/section';
+
+export const labelsSection: Section = {
+  label: 'QR labels',
+  icon: mdiQrcode,
+  path: '/labels',
+  group: 'work',
+  pages: { '': async () => (await import('./pages/LabelsPage')).LabelsPage },
+};

@@ -1,0 +1,2 @@
+export { findStationDetail } from './stations';
+export { getDefaultSlot } from './status';
