@@ -79,6 +79,12 @@ def test_window_ends_today_in_the_site_timezone(planner, update_site, timezone, 
     assert len(list_stations(planner)) == expected_count
 
 
+def test_filters_by_conveyor(planner, other_site):
+    replace_on_days(planner, [60, 30, 0])
+    params = {"conveyorId": other_site.conveyor_id}
+    assert read_dashboard(planner, "idler-health/high-rate-stations", **params)["items"] == []
+
+
 def test_admin_sets_the_threshold(admin, site):
     replace_on_days(admin, [30, 0])
     admin.put(f"/sites/{site.site_id}", SITE | {"highRateThreshold": 2})

@@ -82,7 +82,8 @@ def list_heat_strips(
     section_key = (IdlerStationModel.conveyor_id, build_section_index(conveyors).label("section"))
     per_roller = (
         select(ReplacementModel.roller_id, func.count().label("replacement_count"))
-        .where(scope.build_replacement_filter(site))
+        # The outer query keeps only the chosen conveyor.
+        .where(HealthScope(scope.period).build_replacement_filter(site))
         .group_by(ReplacementModel.roller_id)
         .subquery()
     )

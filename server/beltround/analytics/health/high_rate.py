@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import Float, cast, func, select
+from sqlalchemy import Float, cast, func, select, true
 from sqlalchemy.orm import Session
 
 from beltround.analytics.health.scope import HealthScope
@@ -52,7 +52,7 @@ def select_high_rate_stations(site: SiteModel, conveyor_id: int | None, today: d
             cast(func.avg(ReplacementModel.service_days), Float).label("mean_service_days"),
         )
         .join_from(ReplacementModel, RollerModel)
-        .where(HealthScope(get_window(today), conveyor_id).build_replacement_filter(site))
+        .where(HealthScope(get_window(today)).build_replacement_filter(site))
         .group_by(RollerModel.station_id)
         .having(change_count >= site.high_rate_threshold)
         .subquery()
@@ -66,7 +66,7 @@ def select_high_rate_stations(site: SiteModel, conveyor_id: int | None, today: d
         )
         .join_from(counts, IdlerStationModel, IdlerStationModel.id == counts.c.station_id)
         .join_from(IdlerStationModel, ConveyorModel)
-        .where(IS_STATION_IN_SERVICE)
+        .where(IS_STATION_IN_SERVICE, ConveyorModel.id == conveyor_id if conveyor_id else true())
     )
 
 
