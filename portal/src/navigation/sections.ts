@@ -1,6 +1,10 @@
+import { changeOutSection } from '../features/changeOut';
 import { eventsSection } from '../features/events';
+import { idlerHealthSection } from '../features/idlerHealth';
 import { inspectionsSection } from '../features/inspections';
 import { labelsSection } from '../features/labels';
+import { overviewSection } from '../features/overview';
+import { partLifeSection } from '../features/partLife';
 import { recipientsSection } from '../features/recipients';
 import { setupSection } from '../features/setup';
 import { conveyorsSection, sitesSection } from '../features/sites';
@@ -10,8 +14,12 @@ import type { Section } from '../shared/section';
 
 /** In sidebar order. The first is the home page of a site that is set up. */
 export const sections: [Section, ...Section[]] = [
+  overviewSection,
   eventsSection,
   inspectionsSection,
+  idlerHealthSection,
+  partLifeSection,
+  changeOutSection,
   labelsSection,
   conveyorsSection,
   templatesSection,

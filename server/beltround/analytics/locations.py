@@ -52,17 +52,17 @@ class RollerLocation(StationLocation):
 
 def select_rollers(site_id: int, *columns: Any) -> AnySelect:
     """Select from a site's rollers, archived ones too, joined to their stations and conveyors."""
+    return _select_located_rollers(columns).where(RollerModel.site_id == site_id)
+
+
+def select_faults(site_id: int, *columns: Any) -> AnySelect:
+    query = _select_located_rollers(columns).join_from(RollerModel, FaultModel)
+    return query.where(FaultModel.site_id == site_id)
+
+
+def _select_located_rollers(columns: tuple[Any, ...]) -> AnySelect:
     return (
         select(*columns)
         .join_from(RollerModel, IdlerStationModel)
         .join_from(IdlerStationModel, ConveyorModel)
-        .where(RollerModel.site_id == site_id, IdlerStationModel.site_id == site_id)
-    )
-
-
-def select_faults(site_id: int, *columns: Any) -> AnySelect:
-    return (
-        select_rollers(site_id, *columns)
-        .join_from(RollerModel, FaultModel)
-        .where(FaultModel.site_id == site_id)
     )

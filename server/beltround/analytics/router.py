@@ -4,6 +4,7 @@ from datetime import UTC, date, datetime
 from typing import Annotated
 
 from fastapi import APIRouter, Depends, Response
+from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import REVIEWER_ROLES
@@ -31,18 +32,28 @@ ReplacementRowQueryDep = Annotated[replacement_rows.ReplacementRowQuery, Depends
 FaultRowQueryDep = Annotated[fault_rows.FaultRowQuery, Depends()]
 ChangeOutQueryDep = Annotated[ChangeOutQuery, Depends()]
 
+# Until PostgreSQL has analysed a new site's rows, it expects one from each table and picks nested
+# loops, which take quadratic time. Discouraging them inflates costs, which would trigger the JIT.
+_AVOID_NESTED_LOOPS = select(
+    func.set_config("enable_nestloop", "off", True), func.set_config("jit", "off", True)
+)
+
 
 @contextmanager
-def _begin_snapshot(caller: Caller, site_id: int) -> Iterator[tuple[Session, SiteModel, date]]:
+def _begin_snapshot(
+    caller: Caller, site_id: int, *, has_large_joins: bool = True
+) -> Iterator[tuple[Session, SiteModel, date]]:
     """Yield a session whose figures agree with each other, the site, and today's date there."""
     with caller.begin(REVIEWER_ROLES, is_snapshot=True) as (session, user):
         site = get_site(session, user, site_id)
+        if has_large_joins:
+            session.execute(_AVOID_NESTED_LOOPS)
         yield session, site, get_site_date(datetime.now(UTC), site.timezone)
 
 
 @router.get("/overview")
 def get_overview(site_id: Id, caller: CallerDep) -> overview.Overview:
-    with _begin_snapshot(caller, site_id) as (session, site, today):
+    with _begin_snapshot(caller, site_id, has_large_joins=False) as (session, site, today):
         return overview.get_overview(session, site, today)
 
 

@@ -61,7 +61,7 @@ class StationFilters:
 StationFiltersDep = Annotated[StationFilters, Depends()]
 
 # The prefix, the first number padded, then the code itself: 9 < 127 < 127A < 128.
-_NATURAL_CODE = func.concat(
+NATURAL_CODE = func.concat(
     func.substring(IdlerStationModel.code, r"^\D*"),
     func.lpad(func.substring(IdlerStationModel.code, r"\d+"), 10, "0"),
     IdlerStationModel.code,
@@ -69,7 +69,7 @@ _NATURAL_CODE = func.concat(
 )
 _SORT_KEYS = {
     StationSort.CHAINAGE: SortKey(IdlerStationModel.chainage, FiniteFloat),
-    StationSort.CODE: build_text_key(_NATURAL_CODE),
+    StationSort.CODE: build_text_key(NATURAL_CODE),
 }
 _ROLLER_STATE_FILTERS = {
     StationState.FAULTY: RollerModel.status == RollerStatus.FAULTY,

@@ -47,8 +47,8 @@ STATION_RANGES = {
 
 # Stations that wear out any roller, by conveyor code.
 BAD_STATION_CODES = {
-    "CV-101": {"C-0002"},
-    "CV-204": {"C-1410", "C-1411", "R-0688"},
+    "CV-204": {"C-1410", "C-1411"},
+    "CV-310": {"C-0160"},
     "CV-402": {"C-0215"},
 }
 

@@ -85,6 +85,13 @@ def test_filters_by_conveyor(planner, other_site):
     assert read_dashboard(planner, "idler-health/high-rate-stations", **params)["items"] == []
 
 
+@pytest.mark.parametrize(("age_days", "expected"), [(89, True), (90, False)])
+def test_says_whether_the_window_has_any_replacement(planner, age_days, expected):
+    replace_roller(planner, age_days=age_days)
+    page = read_dashboard(planner, "idler-health/high-rate-stations")
+    assert page["hasReplacements"] is expected
+
+
 def test_admin_sets_the_threshold(admin, site):
     replace_on_days(admin, [30, 0])
     admin.put(f"/sites/{site.site_id}", SITE | {"highRateThreshold": 2})

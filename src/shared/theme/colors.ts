@@ -26,6 +26,9 @@ export const headerGradient = {
   locations: [0, 0.6, 1],
 } as const;
 
+/** From least to most. */
+export const heatColors = ['#FCEBCB', '#FAD592', '#F09E3A', '#B3430D'] as const;
+
 export const tones = {
   ok: { text: '#14632F', background: '#DCF5E6', graphic: '#37A874' },
   corrective: { text: '#8A4307', background: '#FEF0D3', graphic: '#F59E0B' },

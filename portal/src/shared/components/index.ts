@@ -1,5 +1,6 @@
 export * from './ActionMenu';
 export * from './AddButton';
+export * from './AlertPill';
 export * from './Card';
 export * from './Comment';
 export * from './confirmAction';
@@ -10,6 +11,7 @@ export * from './DownloadButton';
 export * from './EmptyState';
 export * from './FactList';
 export * from './filters';
+export * from './FindingPills';
 export * from './FormDialog';
 export * from './Icon';
 export * from './IconTile';

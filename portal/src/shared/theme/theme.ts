@@ -8,7 +8,7 @@ import {
 import { colors, headerGradient, tones } from '../../../../src/shared/theme/colors';
 import classes from './controls.module.css';
 
-export { colors, type Tone, tones } from '../../../../src/shared/theme/colors';
+export { colors, heatColors, type Tone, tones } from '../../../../src/shared/theme/colors';
 
 /** Mantine takes tints from the first shades, the fill from shade 6 and its hover from shade 7. */
 function createShades(tint: string, fill: string, hover: string): MantineColorsTuple {

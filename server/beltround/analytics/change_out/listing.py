@@ -4,7 +4,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
-from string import ascii_letters
 from typing import Annotated, Any
 
 from fastapi import Query
@@ -12,8 +11,6 @@ from pydantic import FiniteFloat
 from sqlalchemy import (
     ColumnElement,
     Row,
-    SQLColumnExpression,
-    case,
     false,
     func,
     literal_column,
@@ -43,17 +40,11 @@ from beltround.idlers.models import (
     IdlerStationModel,
     PartModel,
     RollerModel,
-    RollerSlot,
     RollerStatus,
 )
+from beltround.register.queries import SLOT_ORDER
+from beltround.register.station_list import NATURAL_CODE
 from beltround.sites.models import ConveyorModel
-
-
-def _build_natural_keys(code: SQLColumnExpression[str]) -> list[SortKey]:
-    """Sort codes as 99, 127, 127A, 128."""
-    stem_length = func.length(func.rtrim(code, ascii_letters))
-    return [sorting.build_integer_key(stem_length), sorting.build_text_key(code)]
-
 
 WALKING_ORDER = SortOrder(
     [
@@ -61,11 +52,9 @@ WALKING_ORDER = SortOrder(
         sorting.build_id_key(ConveyorModel.id),
         SortKey(IdlerStationModel.chainage, FiniteFloat),
         SortKey(IdlerStationModel.is_return_strand, bool),
-        *_build_natural_keys(IdlerStationModel.code),
+        sorting.build_text_key(NATURAL_CODE),
         sorting.build_id_key(IdlerStationModel.id),
-        sorting.build_integer_key(
-            case(*((RollerModel.slot == slot, index) for index, slot in enumerate(RollerSlot)))
-        ),
+        sorting.build_integer_key(SLOT_ORDER),
     ]
 )
 

@@ -2,7 +2,7 @@
 
 from datetime import date, timedelta
 
-from sqlalchemy import Float, cast, func, select, true
+from sqlalchemy import Float, cast, exists, func, select, true
 from sqlalchemy.orm import Session
 
 from beltround.analytics.health.scope import HealthScope
@@ -32,6 +32,8 @@ class HighRateStation(StationLocation):
 
 
 class HighRateStationPage(CountedPage[HighRateStation]):
+    has_replacements: bool
+    """Whether any was logged in the window. Without one, an empty list means nothing."""
     threshold: int
     window_days: int
     first_day: date
@@ -83,7 +85,9 @@ def list_high_rate_stations(
         SortDirection.DESC,
     )
     rows, next_cursor = most_changes_first.fetch_page(session, query, page)
+    is_in_window = HealthScope(get_window(today), conveyor_id).build_replacement_filter(site)
     return HighRateStationPage(
+        has_replacements=session.scalar(select(exists().where(is_in_window))),
         items=rows,
         next_cursor=next_cursor,
         total_count=sorting.count_rows(session, select(query.subquery())),

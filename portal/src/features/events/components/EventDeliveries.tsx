@@ -1,9 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 
 import type { SiteEvent } from '../../../shared/api/types';
-import { Card, DeliveryList, Notice, QueryState } from '../../../shared/components';
+import { AlertPill, Card, DeliveryList, Notice, QueryState } from '../../../shared/components';
 import { getDeliveriesQuery } from '../eventApi';
-import { AlertPill } from './AlertPill';
 
 export function EventDeliveries({ event }: { event: SiteEvent }) {
   const query = useQuery(getDeliveriesQuery(event.id));

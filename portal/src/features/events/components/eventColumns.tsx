@@ -2,6 +2,7 @@ import { Box } from '@mantine/core';
 
 import type { Schemas, SiteEvent } from '../../../shared/api/types';
 import {
+  AlertPill,
   type Column,
   EventStatusPill,
   OutcomePill,
@@ -10,7 +11,6 @@ import {
 } from '../../../shared/components';
 import { formatChainage } from '../../../shared/utils/idlerLabels';
 import { formatCount } from '../../../shared/utils/text';
-import { AlertPill } from './AlertPill';
 
 function describeOrigin({ station, inspection, loggedByName, photoIds }: SiteEvent): string {
   return [

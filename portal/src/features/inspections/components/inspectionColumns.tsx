@@ -1,21 +1,7 @@
-import { Group } from '@mantine/core';
-
 import type { Schemas } from '../../../shared/api/types';
-import { type Column, OutcomePill, TimeCell, TitleCell } from '../../../shared/components';
+import { type Column, FindingPills, TimeCell, TitleCell } from '../../../shared/components';
 
 type Inspection = Schemas['InspectionSummary'];
-
-function FindingPills({ criticalCount, correctiveCount }: Inspection) {
-  return (
-    <Group gap={6}>
-      {criticalCount > 0 && <OutcomePill outcome="critical" label={`${criticalCount} critical`} />}
-      {correctiveCount > 0 && (
-        <OutcomePill outcome="corrective" label={`${correctiveCount} corrective`} />
-      )}
-      {criticalCount + correctiveCount === 0 && <OutcomePill outcome="ok" label="No findings" />}
-    </Group>
-  );
-}
 
 export const INSPECTION_COLUMNS: Column<Inspection, Schemas['InspectionSort']>[] = [
   {

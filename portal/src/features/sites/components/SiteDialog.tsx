@@ -1,5 +1,5 @@
-import { Select, TextInput } from '@mantine/core';
-import { isNotEmpty, useForm } from '@mantine/form';
+import { NumberInput, Select, TextInput } from '@mantine/core';
+import { isInRange, isNotEmpty, useForm } from '@mantine/form';
 import { useQuery } from '@tanstack/react-query';
 import { useNavigate } from 'react-router';
 
@@ -21,10 +21,12 @@ export function SiteDialog({ site, onClose }: { site?: Site; onClose: () => void
       name: site?.name ?? '',
       timezone: site?.timezone ?? '',
       observationStartDate: site?.observationStartDate ?? '',
+      highRateThreshold: site?.highRateThreshold,
     },
     validate: {
       name: isNotEmpty('Enter the site’s name.'),
       timezone: isNotEmpty('Choose the city whose time the site keeps.'),
+      highRateThreshold: site && isInRange({ min: 1, max: 90 }, 'Enter a number from 1 to 90.'),
     },
   });
   const options = timezones
@@ -65,6 +67,15 @@ export function SiteDialog({ site, onClose }: { site?: Site; onClose: () => void
           label="Start of records"
           description="Every roller replacement since this day is logged in Beltround."
           {...form.getInputProps('observationStartDate')}
+        />
+      )}
+      {site && (
+        <NumberInput
+          label="High rate of change"
+          description="A station is flagged after this many changes in 90 days."
+          allowDecimal={false}
+          hideControls
+          {...form.getInputProps('highRateThreshold')}
         />
       )}
     </FormDialog>

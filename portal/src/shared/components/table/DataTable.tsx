@@ -20,7 +20,7 @@ interface Props<Row, Key extends string> {
   selection?: RowSelection<Row>;
 }
 
-function followRowLink({ target, currentTarget: row }: MouseEvent<HTMLElement>): void {
+export function followRowLink({ target, currentTarget: row }: MouseEvent<HTMLElement>): void {
   const element = target as HTMLElement;
   // React also bubbles clicks from a row's menus, which are outside it in the DOM.
   if (!row.contains(element) || element.closest('a, button, input, [data-selection]')) return;

@@ -1,7 +1,7 @@
 import { mdiBellCheckOutline, mdiBellOffOutline, mdiClockOutline } from '@mdi/js';
 
-import type { SiteEvent } from '../../../shared/api/types';
-import { Pill } from '../../../shared/components';
+import type { SiteEvent } from '../api/types';
+import { Pill } from './Pill';
 
 export function AlertPill({ alert }: { alert: SiteEvent['alert'] }) {
   const progress = `${alert.sentCount} of ${alert.deliveryCount} sent`;

@@ -1,0 +1,78 @@
+import { Checkbox, Stack, Text } from '@mantine/core';
+import { memo } from 'react';
+
+import { Pill, TitleCell } from '../../../shared/components';
+import { formatDays, getRollerPath, SEVERITY_PILLS } from '../../../shared/dashboards';
+import {
+  FAULT_TYPE_LABELS,
+  formatChainage,
+  POSITION_LABELS,
+  SLOT_LABELS,
+} from '../../../shared/utils/idlerLabels';
+import type { ChangeOutItem } from '../changeOutApi';
+import type { SetTicked } from '../useTicks';
+import classes from './changeOut.module.css';
+
+interface Props {
+  item: ChangeOutItem;
+  isTicked: boolean;
+  setTicked: SetTicked;
+}
+
+/** Memoised, because a tick would otherwise redraw a thousand rows. */
+export const ChangeOutRow = memo(function ChangeOutRow({ item, isTicked, setTicked }: Props) {
+  const slot = SLOT_LABELS[item.slot];
+  const position = POSITION_LABELS[item.position];
+  return (
+    <tr data-selected={isTicked || undefined}>
+      <td data-compact>
+        <div data-print="hidden">
+          <Checkbox
+            aria-label={`${item.conveyorCode} ${item.stationCode} ${position} ${slot}`}
+            checked={isTicked}
+            onChange={() => setTicked([item], !isTicked)}
+          />
+        </div>
+        <span className={classes.tickBox}>{isTicked && '✓'}</span>
+      </td>
+      <td>
+        <TitleCell title={item.stationCode} subtitle={position} to={getRollerPath(item.rollerId)} />
+      </td>
+      <td data-compact data-numeric>
+        {formatChainage(item.chainage)}
+      </td>
+      <td data-compact>{slot}</td>
+      <td>
+        <Reasons {...item} />
+      </td>
+      <td>
+        {item.partNumber}
+        <Text size="xs" c="dimmed">
+          {item.itemNumber ?? 'No item number'}
+        </Text>
+      </td>
+    </tr>
+  );
+});
+
+function Reasons({ faults, isPastRatedLife, ageDays, ratedLifeDays }: ChangeOutItem) {
+  return (
+    <Stack gap={4} align="start">
+      {faults.map(({ id, type, severity }) => (
+        <Pill
+          key={id}
+          {...SEVERITY_PILLS[severity]}
+          label={`${FAULT_TYPE_LABELS[type]} · ${SEVERITY_PILLS[severity].label.toLowerCase()}`}
+        />
+      ))}
+      {isPastRatedLife && faults.length === 0 && (
+        <div>
+          Past rated life
+          <Text size="xs" c="dimmed">
+            {formatDays(ageDays!)}, rated {formatDays(ratedLifeDays)}
+          </Text>
+        </div>
+      )}
+    </Stack>
+  );
+}

@@ -1,0 +1,52 @@
+import { useSessionStorage } from '@mantine/hooks';
+import { useCallback } from 'react';
+
+import type { Schemas } from '../../shared/api/types';
+import type { ChangeOutItem } from './changeOutApi';
+
+/** A row as it was when it was ticked, so that a fault logged afterwards stays open. */
+export type Tick = Omit<Schemas['ChangedRoller'], 'id'>;
+export type SetTicked = (items: ChangeOutItem[], isTicked: boolean) => void;
+
+const NO_TICKS: Record<string, Tick> = {};
+
+function buildTick(item: ChangeOutItem): Tick {
+  return {
+    rollerId: item.rollerId,
+    newPartNumber: item.partNumber,
+    previousInstalledAt: item.installedAt,
+    resolvedFaultIds: item.faults.map(({ id }) => id),
+  };
+}
+
+/** A tick lapses once someone else has replaced its roller or cleared its faults. */
+function isCurrent({ previousInstalledAt, resolvedFaultIds }: Tick, item: ChangeOutItem): boolean {
+  const hasTickedFault = item.faults.some(({ id }) => resolvedFaultIds.includes(id));
+  return previousInstalledAt === item.installedAt && (hasTickedFault || !resolvedFaultIds.length);
+}
+
+/** The ticks on `items`. They survive a reload, and a visit to a roller's history. */
+export function useTicks(items: ChangeOutItem[]) {
+  const [storedTicks, setStoredTicks] = useSessionStorage({
+    key: 'change-out-ticks',
+    defaultValue: NO_TICKS,
+    getInitialValueInEffect: false,
+  });
+  const setTicked = useCallback<SetTicked>(
+    (changedItems, isTicked) =>
+      setStoredTicks((previousTicks) => {
+        const ticks = new Map(Object.entries(previousTicks));
+        for (const item of changedItems) {
+          if (isTicked) ticks.set(item.rollerId, buildTick(item));
+          else ticks.delete(item.rollerId);
+        }
+        return Object.fromEntries(ticks);
+      }),
+    [setStoredTicks],
+  );
+  const ticks = items.flatMap((item) => {
+    const tick = storedTicks[item.rollerId];
+    return tick && isCurrent(tick, item) ? tick : [];
+  });
+  return { ticks, setTicked };
+}

@@ -1,0 +1,29 @@
+import { Button } from '@mantine/core';
+import { mdiCircleDouble } from '@mdi/js';
+import { Link } from 'react-router';
+
+import { Card, EmptyState } from '../components';
+import { useWorkspace } from '../session/workspace';
+
+export function EmptyRegister() {
+  const isAdmin = useWorkspace().user.role === 'admin';
+  return (
+    <Card>
+      <EmptyState
+        icon={mdiCircleDouble}
+        tone="neutral"
+        title="No idlers are mapped here yet"
+        message={`This page fills in once the idler register has rollers. ${
+          isAdmin ? 'Import it from a spreadsheet.' : 'Ask your site administrator to import it.'
+        }`}
+        action={
+          isAdmin && (
+            <Button component={Link} to="/register">
+              Open the idler register
+            </Button>
+          )
+        }
+      />
+    </Card>
+  );
+}
