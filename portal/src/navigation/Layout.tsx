@@ -10,7 +10,7 @@ export function Layout() {
   const [isMenuOpen, menu] = useDisclosure();
   return (
     <div className={classes.layout}>
-      <a className={classes.skipLink} href="#content">
+      <a className={classes.skipLink} href="#content" data-print="hidden">
         Skip to content
       </a>
       <header className={classes.topBar} data-print="hidden">

@@ -83,8 +83,10 @@ test('exports a workbook', async ({ portal }) => {
 });
 
 test('prints the list with signature lines and without controls', async ({ portal }) => {
-  await expect(getRollerRows(portal)).toHaveCount(2);
+  await portal.getField(FIRST_ROLLER).check();
   await portal.page.emulateMedia({ media: 'print' });
   await expect(portal.getText('Changed by')).toBeVisible();
-  await expect(portal.page.locator('button, input, nav').filter({ visible: true })).toHaveCount(0);
+  await expect(
+    portal.page.locator('button, input, nav, a[href^="#"]').filter({ visible: true }),
+  ).toHaveCount(0);
 });

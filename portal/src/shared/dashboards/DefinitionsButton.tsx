@@ -7,7 +7,7 @@ import { DEFINITIONS, type Term } from './definitions';
 /** A button that says how the figures beside it are defined. */
 export function DefinitionsButton({ terms }: { terms: [Term, ...Term[]] }) {
   return (
-    <Popover width={360} position="bottom-end" trapFocus returnFocus>
+    <Popover width={360} trapFocus returnFocus>
       <Popover.Target>
         <ActionIcon size={32} aria-label={`Definitions: ${terms.join(', ')}`} data-print="hidden">
           <Icon path={mdiInformationOutline} />

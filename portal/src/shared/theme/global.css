@@ -38,8 +38,18 @@ h1 {
   --tone-background: var(--neutral-background);
 }
 
+@page {
+  margin: 14mm 8mm;
+
+  @bottom-center {
+    content: 'Page ' counter(page) ' of ' counter(pages);
+    font: 9pt sans-serif;
+  }
+}
+
 @media print {
   body {
+    --card-shadow: none;
     background: none;
   }
 

@@ -36,7 +36,16 @@ export const ChangeOutRow = memo(function ChangeOutRow({ item, isTicked, setTick
         <span className={classes.tickBox}>{isTicked && '✓'}</span>
       </td>
       <td>
-        <TitleCell title={item.stationCode} subtitle={position} to={getRollerPath(item.rollerId)} />
+        <TitleCell
+          title={item.stationCode}
+          subtitle={
+            <>
+              <span className={classes.conveyorCode}>{item.conveyorCode} · </span>
+              {position}
+            </>
+          }
+          to={getRollerPath(item.rollerId)}
+        />
       </td>
       <td data-compact data-numeric>
         {formatChainage(item.chainage)}

@@ -11,12 +11,8 @@
   white-space: normal;
 }
 
-.totals {
-  position: sticky;
-  top: 16px;
-}
-
 .tickBox,
+.conveyorCode,
 .printHeader {
   display: none;
 }
@@ -36,6 +32,11 @@
 
   .printHeader > span {
     border-bottom: 1px solid var(--color-text);
+  }
+
+  /* A conveyor's heading may be on an earlier sheet. */
+  .conveyorCode {
+    display: inline;
   }
 
   .tickBox {
@@ -67,7 +68,6 @@
   }
 
   .totals {
-    position: static;
     break-inside: avoid;
   }
 }

@@ -43,7 +43,9 @@ export function EarlyFailuresByMonthCard({ health, links }: HealthCardProps) {
                 >
                   <span className={classes.plot}>
                     {share === null ? '–' : formatShare(share)}
-{share !== null && <span className={classes.sampleSize}>of {formatNumber(datedCount)}</span>}
+                    {share !== null && (
+                      <span className={classes.sampleSize}>of {formatNumber(datedCount)}</span>
+                    )}
                     <span
                       className={classes.column}
                       style={{ height: (MAX_COLUMN_HEIGHT * (share ?? 0)) / maxShare }}

@@ -14,7 +14,7 @@ interface Props {
 export function SelectionBar({ selectedCount, onClear, children }: Props) {
   if (selectedCount === 0) return null;
   return (
-    <div className={classes.selectionBar} role="region" aria-label="Selection">
+    <div className={classes.selectionBar} role="region" aria-label="Selection" data-print="hidden">
       <Text size="sm" fw={600} mr="md">
         {selectedCount} selected
       </Text>
