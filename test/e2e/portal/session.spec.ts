@@ -29,7 +29,7 @@ test('a forgotten password is reset from the sign-in page', async ({ portal, sit
   const email = await waitForMessage(account.email, 'reset');
   await setPassword(portal.page, findUrl(email.body), account.password);
   await portal.openAs(account);
-  await expect(portal.getHeading('Events')).toBeVisible();
+  await expect(portal.getHeading('Overview')).toBeVisible();
 });
 
 test('a technician is sent to the app', async ({ portal, site }) => {
