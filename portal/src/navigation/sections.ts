@@ -1,4 +1,5 @@
 import { changeOutSection } from '../features/changeOut';
+import { catalogueSection } from '../features/catalogue';
 import { eventsSection } from '../features/events';
 import { idlerHealthSection } from '../features/idlerHealth';
 import { inspectionsSection } from '../features/inspections';
@@ -6,6 +7,7 @@ import { labelsSection } from '../features/labels';
 import { overviewSection } from '../features/overview';
 import { partLifeSection } from '../features/partLife';
 import { recipientsSection } from '../features/recipients';
+import { registerSection } from '../features/register';
 import { setupSection } from '../features/setup';
 import { conveyorsSection, sitesSection } from '../features/sites';
 import { templatesSection } from '../features/templates';
@@ -21,8 +23,10 @@ export const sections: [Section, ...Section[]] = [
   partLifeSection,
   changeOutSection,
   labelsSection,
+  registerSection,
   conveyorsSection,
   templatesSection,
+  catalogueSection,
   usersSection,
   recipientsSection,
   sitesSection,

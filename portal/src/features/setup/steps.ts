@@ -3,6 +3,7 @@ import {
   mdiBellRingOutline,
   mdiDomain,
   mdiFileDocumentEditOutline,
+  mdiRecordCircleOutline,
 } from '@mdi/js';
 
 import type { Schemas } from '../../shared/api/types';
@@ -50,6 +51,15 @@ export const SETUP_STEPS: SetupStep[] = [
     path: '/templates',
     actionLabel: 'Build a template',
     getSummary: (progress) => summarise(progress.templateCount, 'template'),
+  },
+  {
+    title: 'Map your idlers',
+    description: 'Import your register from a spreadsheet, so that faults go to the exact roller.',
+    icon: mdiRecordCircleOutline,
+    path: '/register/import',
+    actionLabel: 'Import a register',
+    getSummary: (progress) => summarise(progress.rollerCount, 'roller'),
+    isOptional: true,
   },
   {
     title: 'Invite your technicians',

@@ -6,7 +6,7 @@ import type { ListPage, PageRequest, paths, Schemas } from './types';
 
 const READ_TIMEOUT_MS = 30_000;
 // Long enough for a large upload.
-const WRITE_TIMEOUT_MS = 300_000;
+export const WRITE_TIMEOUT_MS = 300_000;
 const MAX_PAGE_SIZE = 200;
 
 async function sendWithToken(request: Request, token: string): Promise<Response> {
@@ -19,10 +19,10 @@ async function sendWithToken(request: Request, token: string): Promise<Response>
   });
 }
 
-async function sendRequest(request: Request): Promise<Response> {
+export async function sendRequest(request: Request, send = sendWithToken): Promise<Response> {
   const token = await getAccessToken();
-  let response = await sendWithToken(request, token);
-  if (response.status === 401) response = await sendWithToken(request, await getAccessToken(token));
+  let response = await send(request, token);
+  if (response.status === 401) response = await send(request, await getAccessToken(token));
   if (response.ok) return response;
   if (response.headers.get('Content-Type') !== 'application/problem+json') {
     throw new NetworkError(`${request.url} returned ${response.status} without a problem document`);
@@ -31,7 +31,7 @@ async function sendRequest(request: Request): Promise<Response> {
 }
 
 /** Adds the token, refreshes it when needed, and throws `ApiError` or `NetworkError`. */
-export const api = createClient<paths>({ fetch: sendRequest });
+export const api = createClient<paths>({ fetch: (request) => sendRequest(request) });
 
 /** The body of a call to `api`, which has thrown unless the request succeeded. */
 export async function readBody<Body>(call: Promise<{ data?: Body }>): Promise<Body> {

@@ -1,6 +1,7 @@
 export * from './ActionMenu';
 export * from './AddButton';
 export * from './AlertPill';
+export * from './ArchivableActions';
 export * from './Card';
 export * from './Comment';
 export * from './confirmAction';

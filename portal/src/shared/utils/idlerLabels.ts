@@ -1,4 +1,7 @@
+import { mdiAlertOctagon, mdiInformationOutline, mdiWrench } from '@mdi/js';
+
 import type { Schemas } from '../api/types';
+import type { PillProps } from '../components/Pill';
 import { formatNumber } from './text';
 
 export const POSITION_LABELS: Record<Schemas['StationPosition'], string> = {
@@ -27,4 +30,23 @@ export const FAULT_TYPE_LABELS: Record<Schemas['FaultType'], string> = {
 
 export function formatChainage(chainage: number): string {
   return `${formatNumber(chainage, 1)} m`;
+}
+
+export const SEVERITIES: Record<Schemas['FaultSeverity'], PillProps> = {
+  minor: { tone: 'info', icon: mdiInformationOutline, label: 'Minor' },
+  needs_repair: { tone: 'corrective', icon: mdiWrench, label: 'Needs repair' },
+  critical: { tone: 'critical', icon: mdiAlertOctagon, label: 'Critical' },
+};
+
+export const REASON_LABELS: Record<Schemas['ReplacementReason'], string> = {
+  fault: 'Logged fault',
+  failed: 'Failed',
+  worn: 'Worn',
+  preventive: 'Preventive',
+  other: 'Other',
+};
+
+/** "Ø152 × 530 mm". */
+export function formatRollerSize(size: { diameterMm: number; lengthMm: number }): string {
+  return `Ø${size.diameterMm} × ${formatNumber(size.lengthMm)} mm`;
 }

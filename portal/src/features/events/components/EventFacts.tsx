@@ -1,3 +1,6 @@
+import { Anchor } from '@mantine/core';
+import { Link } from 'react-router';
+
 import type { SiteEvent } from '../../../shared/api/types';
 import { Card, Coordinates, FactList } from '../../../shared/components';
 import { useSite } from '../../../shared/session/workspace';
@@ -14,7 +17,11 @@ export function EventFacts({ event }: { event: SiteEvent }) {
           Conveyor: formatConveyor(event.conveyorCode, event.conveyorName),
           Station: station && `${station.code} · ${POSITION_LABELS[station.position]}`,
           Chainage: station && formatChainage(station.chainage),
-          Slot: fault && SLOT_LABELS[fault.slot],
+          Roller: fault && (
+            <Anchor component={Link} to={`/register/rollers/${fault.rollerId}`} inherit fw={600}>
+              {SLOT_LABELS[fault.slot]} roller’s history
+            </Anchor>
+          ),
           Part: fault?.partNumber,
           Inspection: event.inspection?.templateName,
           Location: <Coordinates lat={event.lat} lng={event.lng} />,

@@ -5,6 +5,7 @@ import { Link } from 'react-router';
 import type { Conveyor } from '../../../shared/api/types';
 import {
   AddButton,
+  ArchivableActions,
   ArchivePill,
   buildActionsColumn,
   Card,
@@ -23,7 +24,6 @@ import { getConveyorsQuery } from '../../../shared/services/conveyorApi';
 import { useSite } from '../../../shared/session/workspace';
 import { conveyorIcon } from '../../../shared/theme/icons';
 import { matchesSearch } from '../../../shared/utils/text';
-import { ArchivableActions } from '../components/ArchivableActions';
 import { ConveyorDialog } from '../components/ConveyorDialog';
 import { archiveConveyor, restoreConveyor } from '../siteApi';
 

@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { Site } from '../../../shared/api/types';
 import {
   AddButton,
+  ArchivableActions,
   ArchivePill,
   buildActionsColumn,
   Card,
@@ -17,7 +18,6 @@ import {
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { accountQuery } from '../../../shared/services/accountApi';
 import { formatCalendarDate } from '../../../shared/utils/dates';
-import { ArchivableActions } from '../components/ArchivableActions';
 import { SiteDialog } from '../components/SiteDialog';
 import { archiveSite, restoreSite } from '../siteApi';
 import { getTimezoneCity } from '../timezones';

@@ -1,7 +1,8 @@
 import { mdiArchiveArrowUpOutline, mdiArchiveOutline, mdiPencilOutline } from '@mdi/js';
 
-import { ActionMenu, confirmAction } from '../../../shared/components';
-import { useAction } from '../../../shared/hooks/useAction';
+import { useAction } from '../hooks/useAction';
+import { ActionMenu } from './ActionMenu';
+import { confirmAction } from './confirmAction';
 
 interface Props {
   name: string;
@@ -10,7 +11,8 @@ interface Props {
   warning: string;
   archive: () => Promise<unknown>;
   restore: () => Promise<unknown>;
-  onEdit: () => void;
+  /** Without it, the menu has no Edit. */
+  onEdit?: () => void;
 }
 
 export function ArchivableActions({ name, isArchived, warning, archive, restore, onEdit }: Props) {
@@ -31,7 +33,7 @@ export function ArchivableActions({ name, isArchived, warning, archive, restore,
     <ActionMenu
       subject={name}
       actions={[
-        { label: 'Edit', icon: mdiPencilOutline, onClick: onEdit },
+        ...(onEdit ? [{ label: 'Edit', icon: mdiPencilOutline, onClick: onEdit }] : []),
         isArchived
           ? {
               label: 'Restore',
