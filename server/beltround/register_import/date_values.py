@@ -11,7 +11,7 @@ from beltround.core.dates import format_date
 from beltround.register.schemas import MIN_INSTALL_DATE
 from beltround.register_import.schemas import DateOrder
 from beltround.register_import.tables import Cell
-from beltround.register_import.text_values import clean_cell, is_placeholder
+from beltround.register_import.text_values import clean_cell, fold_cell, is_placeholder
 
 _MONTH_NAMES = ["jan", "feb", "mar", "apr", "may", "jun", "jul", "aug", "sep", "oct", "nov", "dec"]
 _WEEKDAY = re.compile(r"^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? ")
@@ -47,7 +47,7 @@ def read_date(cell: Cell) -> dict[DateOrder, date]:
     """Return the cell's value under each order that can read it."""
     if isinstance(cell, date):
         return dict.fromkeys(DateOrder, cell)
-    text = _TIME.sub("", _WEEKDAY.sub("", clean_cell(cell).casefold()))
+    text = _TIME.sub("", _WEEKDAY.sub("", fold_cell(cell)))
     if serial := _DAY_SERIAL.fullmatch(text):
         return dict.fromkeys(DateOrder, WINDOWS_EPOCH.date() + timedelta(days=int(serial[1])))
     readings = {}

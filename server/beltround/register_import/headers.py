@@ -4,6 +4,7 @@ import re
 
 from beltround.register_import.schemas import RegisterField
 from beltround.register_import.tables import Cell
+from beltround.register_import.text_values import normalize_word
 
 FIELD_LABELS = {
     RegisterField.CONVEYOR: "conveyor",
@@ -39,11 +40,18 @@ _PATTERNS = {
     RegisterField.INSTALLED_AT: "(date(of)?)?(install|installed|installation|fitted)(at|on|date)?"
     "(yyyymmdd|ddmmyyyy|mmddyyyy)?",
 }
+_UNITS = {
+    RegisterField.CHAINAGE_M: "m|metres|meters",
+    RegisterField.DIAMETER_MM: "mm",
+    RegisterField.LENGTH_MM: "mm",
+    RegisterField.RATED_LIFE_DAYS: "d|days",
+    RegisterField.INSTALLED_AT: "date|yyyymmdd|ddmmyyyy|mmddyyyy",
+}
 _UNUSED_HEADER = re.compile("comments?|notes?|remarks?|description|status|condition|unnamed")
 
 
 def match_field(header: Cell) -> RegisterField | None:
-    normalized_header = _normalize_header(header)
+    normalized_header = normalize_word(header)
     return next(
         (field for field, text in _PATTERNS.items() if re.fullmatch(text, normalized_header)), None
     )
@@ -51,8 +59,9 @@ def match_field(header: Cell) -> RegisterField | None:
 
 def is_unused_header(header: Cell) -> bool:
     """Whether the column plainly holds nothing that the register stores."""
-    return _UNUSED_HEADER.fullmatch(_normalize_header(header)) is not None
+    return _UNUSED_HEADER.fullmatch(normalize_word(header)) is not None
 
 
-def _normalize_header(header: Cell) -> str:
-    return "".join(filter(str.isalnum, str(header)[:100].casefold()))
+def is_expected_unit(field: RegisterField, cell: Cell) -> bool:
+    """Whether `cell`, in a row of units under the headers, is empty or the field's own unit."""
+    return re.fullmatch(f"({_UNITS.get(field, '')})?", normalize_word(cell)) is not None

@@ -6,18 +6,23 @@ from collections.abc import Callable
 from beltround.register.schemas import CHAINAGE_DECIMALS, MAX_CHAINAGE
 from beltround.register_import.schemas import DecimalMark
 from beltround.register_import.tables import Cell
-from beltround.register_import.text_values import REQUIRED_MESSAGE, clean_cell, is_placeholder
+from beltround.register_import.text_values import (
+    REQUIRED_MESSAGE,
+    clean_cell,
+    fold_cell,
+    is_placeholder,
+)
 
-METRES = re.compile(r" ?(m|metres|meters)$", re.IGNORECASE)
-MILLIMETRES = re.compile(r"^ø ?| ?mm$", re.IGNORECASE)
-DAYS = re.compile(r" ?(d|days?)$", re.IGNORECASE)
+METRES = re.compile(r" ?(m|metres|meters)$")
+MILLIMETRES = re.compile(r"^ø ?| ?mm$")
+DAYS = re.compile(r" ?(d|days?)$")
 
 _MARKS = {DecimalMark.POINT: (".", ","), DecimalMark.COMMA: (",", ".")}
 # Thousands are grouped by the other mark, a space or an apostrophe; surveyors write 1+250.
 _NUMBER_PATTERNS = {
     mark: re.compile(
         rf"(?=.*\d)([-+]?)([1-9]\d{{0,2}}(?:[{group} '\u2019]\d{{3}})+|\d+\+\d{{3}}|\d*)"
-        rf"(?:[{decimal}](\d*))?",
+        rf"(?:[{decimal}](\d*))?(e[-+]?\d\d?)?",
         re.ASCII,
     )
     for mark, (decimal, group) in _MARKS.items()
@@ -29,9 +34,9 @@ def read_number(cell: Cell, unit: re.Pattern[str]) -> dict[DecimalMark, float]:
     """Return the cell's value under each decimal mark that can read it."""
     if isinstance(cell, float):
         return dict.fromkeys(DecimalMark, cell)
-    text = unit.sub("", clean_cell(cell))
+    text = unit.sub("", fold_cell(cell))
     return {
-        mark: float(f"{match[1]}0{_NOT_DIGIT.sub('', match[2])}.{match[3] or 0}")
+        mark: float(f"{match[1]}0{_NOT_DIGIT.sub('', match[2])}.{match[3] or 0}{match[4] or ''}")
         for mark, pattern in _NUMBER_PATTERNS.items()
         if (match := pattern.fullmatch(text))
     }

@@ -9,6 +9,7 @@ from itertools import islice
 from beltround.register.schemas import MAX_DIAMETER_MM, MAX_LENGTH_MM, MAX_RATED_LIFE_DAYS
 from beltround.register_import import text_values
 from beltround.register_import.date_values import parse_install_date
+from beltround.register_import.headers import is_expected_unit
 from beltround.register_import.limits import MAX_LISTED_ROW_COUNT, MAX_ROW_COUNT, MAX_ROW_NUMBER
 from beltround.register_import.notation import Notation
 from beltround.register_import.number_values import (
@@ -115,7 +116,7 @@ class RowReader:
                 self._errors.add_error(row_number, field, format_cell(row[index]), str(error))
 
     def _is_note(self, row: Row, texts: list[str]) -> bool:
-        """Whether the row is a repeated header, a heading, a footnote or a total."""
+        """Whether the row is a repeated header, the units, a heading, a footnote or a total."""
         position = clean_cell(row[self._indexes[RegisterField.POSITION]])
         slot = clean_cell(row[self._indexes[RegisterField.SLOT]])
         if position or slot:
@@ -123,4 +124,6 @@ class RowReader:
                 format_cell(row[index]) == self._layout.columns[index].header
                 for index in self._indexes.values()
             )
+        if all(is_expected_unit(field, row[index]) for field, index in self._indexes.items()):
+            return True
         return len(texts) == 1 or _TOTAL_LABEL.match(texts[0]) is not None

@@ -18,7 +18,7 @@ ValueT = TypeVar("ValueT")
 MAX_SHOWN_LENGTH = 60
 REQUIRED_MESSAGE = "This cell is empty. Every roller needs a value here."
 
-_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
+_INVISIBLE_CHARACTERS = re.compile("[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 _TEXT_FORMULA = re.compile(r'="([^"]*)"')
 _ROUNDED_NUMBER = re.compile(r"\d[.,]\d+E\+\d+", re.IGNORECASE)
 _PLACEHOLDER = re.compile(r"[-\u2013\u2014?]*|n/?a|n\.a\.|nan|null|none|unknown|tb[acd]", re.I)
@@ -68,8 +68,13 @@ def format_cell(cell: Cell) -> str:
     return text if len(text) <= MAX_SHOWN_LENGTH else f"{text[:MAX_SHOWN_LENGTH]}…"
 
 
+def fold_cell(cell: Cell) -> str:
+    """Return the text of a word, number or date in lower case, without full-width forms."""
+    return unicodedata.normalize("NFKC", clean_cell(cell)).casefold()
+
+
 def normalize_word(cell: Cell) -> str:
-    return "".join(filter(str.isalnum, clean_cell(cell).casefold()))
+    return "".join(filter(str.isalnum, fold_cell(cell)))
 
 
 def is_placeholder(text: str) -> bool:

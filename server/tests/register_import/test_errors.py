@@ -90,6 +90,11 @@ def test_refuses_cells_that_shifted_past_the_header(admin):
     assert "more cells than the header" in error["message"]
 
 
+def test_refuses_a_row_of_other_units(admin):
+    errors = list_row_errors(admin, build_csv([["", "", "ft", *[""] * 4, "in", "in"], *ROWS]))
+    assert {error["row"] for error in errors} == {2}
+
+
 def test_refuses_a_code_that_became_a_date(admin):
     workbook = build_workbook([change_row(ROWS[0], station=date(2024, 3, 1))])
     assert "into a date" in list_row_errors(admin, save_workbook(workbook))[0]["message"]

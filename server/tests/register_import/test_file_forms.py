@@ -100,6 +100,11 @@ FILES = {
             chainage_m=lambda text: f"{float(text):,}", length_mm=lambda text: f"{int(text):,}"
         )
     ),
+    "row of units": lambda: build_csv([["", "", "(m)", *[""] * 4, "mm", "mm", "", "days"], *ROWS]),
+    "exponents": lambda: build_csv(change_rows(chainage_m=lambda text: f"{float(text):E}")),
+    "full-width digits": lambda: build_csv(
+        change_rows(length_mm=lambda text: text.replace("6", "\uff16"))
+    ),
     "trailing decimals": lambda: build_csv(change_rows(diameter_mm="{}.000".format)),
     "placeholder date": lambda: build_csv([*ROWS[:5], [*ROWS[5][:-1], "N/A"]]),
     "day first": lambda: build_csv(format_dates("%d/%m/%Y")),
