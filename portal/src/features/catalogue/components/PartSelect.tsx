@@ -20,7 +20,7 @@ export function PartSelect({ error, ...selectProps }: SelectProps) {
 
   let description: string | undefined;
   if (part) {
-    description = `${formatRollerSize(part)} · ${part.bearing} · rated for ${formatCount(part.ratedLifeDays, 'day')}`;
+    description = `${formatRollerSize(part)} · ${part.bearing} · ${formatCount(part.ratedLifeDays, 'day')}`;
   } else if (query.isSuccess && parts.length === 0) {
     description = 'The catalogue is empty. Add the part there first.';
   }

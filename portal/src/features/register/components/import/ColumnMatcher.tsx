@@ -2,7 +2,7 @@ import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { useState } from 'react';
 
 import type { Schemas } from '../../../../shared/api/types';
-import { Card } from '../../../../shared/components';
+import { Card, Pill } from '../../../../shared/components';
 import { FIELDS, type RegisterField } from '../../fields';
 import type { ImportAnswers } from '../../importApi';
 import { PlainTable } from '../PlainTable';
@@ -55,9 +55,12 @@ export function ColumnMatcher({ layout, description, onAnswer }: Props) {
         isFullHeight
         headers={['Column in your file', 'First values', 'Import as']}
         rows={layout.columns.map(({ letter, header, samples }, index) => [
-          <Text key="header" inherit fw={600}>
+          <Group key="header" gap={8} fw={600}>
             {header ? `${letter} · ${header}` : letter}
-          </Text>,
+            {choices[index] === 'ignored' && samples.length > 0 && (
+              <Pill tone="corrective" label="Left out" />
+            )}
+          </Group>,
           <Text key="samples" inherit c="dimmed">
             {samples.join(' · ') || 'Empty'}
           </Text>,

@@ -1,3 +1,5 @@
+import { upperFirst } from '@mantine/hooks';
+
 import { StatTiles } from '../../../../shared/components';
 import { formatNumber } from '../../../../shared/utils/text';
 import type { ImportResult } from '../../importApi';
@@ -8,13 +10,13 @@ export function hasChanges({ counts }: ImportResult): boolean {
   return SUBJECTS.some((subject) => counts[subject].added + counts[subject].changed > 0);
 }
 
-export function ImportCounts({ result: { counts } }: { result: ImportResult }) {
+export function ImportCounts({ result: { counts, isDryRun } }: { result: ImportResult }) {
   const stats = SUBJECTS.map((subject) => {
-    const { added, changed, unchanged } = counts[subject];
+    const { added, changed } = counts[subject];
     return {
-      label: `New ${subject}s`,
-      value: added,
-      caption: `${formatNumber(changed)} changed · ${formatNumber(unchanged)} unchanged`,
+      label: `${upperFirst(subject)}s ${isDryRun ? 'to import' : 'imported'}`,
+      value: added + changed,
+      caption: `${formatNumber(added)} new · ${formatNumber(changed)} changed`,
     };
   });
   return <StatTiles stats={stats} />;

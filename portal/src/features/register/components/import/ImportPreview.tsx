@@ -34,9 +34,10 @@ function describeItem({ action, differences }: PreviewItem) {
     <Group gap="2px 20px">
       {differences.map(({ field, storedValue, fileValue }) => (
         <span key={field}>
-          <Text component="del" inherit c="dimmed">
+          <Text component="del" inherit c="dimmed" td="line-through">
             {formatFieldValue(field, isKept ? fileValue : storedValue)}
-          </Text>{' '}
+          </Text>
+          {isKept ? ' stays ' : ' → '}
           <Text component="ins" inherit fw={600} td="none">
             {formatFieldValue(field, isKept ? storedValue : fileValue)}
           </Text>
@@ -48,13 +49,18 @@ function describeItem({ action, differences }: PreviewItem) {
 
 /** What the import leaves alone. */
 export function ImportNotices({ result: { counts, noteRows } }: { result: ImportResult }) {
-  const { kept, archived } = counts.roller;
+  const { kept, archived, unchanged } = counts.roller;
   return (
     <>
       {kept > 0 && (
         <Notice tone="info" icon={mdiShieldCheckOutline}>
           The file is out of date for {formatCount(kept, 'roller')} replaced in the field. Logged
           replacements stand.
+        </Notice>
+      )}
+      {unchanged > 0 && (
+        <Notice tone="neutral" icon={mdiCheckAll}>
+          Already up to date: {formatCount(unchanged, 'roller')}.
         </Notice>
       )}
       {archived > 0 && (

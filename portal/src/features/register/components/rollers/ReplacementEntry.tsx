@@ -40,6 +40,20 @@ function askToVoid(log: Replacement): void {
   });
 }
 
+function describeReplacement(log: Replacement): string {
+  const { oldPartNumber, newPartNumber, serviceDays } = log;
+  const reason = `Reason: ${REASON_LABELS[log.reason].toLowerCase()}`;
+  // A conflicting log has not ended any part's life.
+  if (log.hasConflict) return `${newPartNumber} · ${reason}`;
+  const parts =
+    oldPartNumber === newPartNumber ? newPartNumber : `${oldPartNumber} → ${newPartNumber}`;
+  const life =
+    serviceDays === null
+      ? 'Time in service not known'
+      : `Lasted ${formatCount(serviceDays, 'day')}`;
+  return `${parts} · ${reason} · ${life}`;
+}
+
 function ReplacementPill({ log }: { log: Replacement }) {
   if (log.voidedAt) return <Pill tone="neutral" icon={mdiCancel} label="Voided" />;
   if (log.hasConflict) return <Pill tone="corrective" icon={mdiCallSplit} label="To review" />;
@@ -48,15 +62,6 @@ function ReplacementPill({ log }: { log: Replacement }) {
 
 export function ReplacementEntry({ log, roller }: { log: Replacement; roller: RollerDetail }) {
   const isPending = log.hasConflict && !log.voidedAt;
-  const facts = [
-    log.oldPartNumber === log.newPartNumber
-      ? log.newPartNumber
-      : `${log.oldPartNumber} → ${log.newPartNumber}`,
-    `Reason: ${REASON_LABELS[log.reason].toLowerCase()}`,
-    log.serviceDays === null
-      ? 'Time in service not known'
-      : `Lasted ${formatCount(log.serviceDays, 'day')}`,
-  ];
   return (
     <HistoryEntry
       log={log}
@@ -80,7 +85,7 @@ export function ReplacementEntry({ log, roller }: { log: Replacement; roller: Ro
       }
     >
       <Text size="sm" td={log.voidedAt ? 'line-through' : undefined}>
-        {facts.join(' · ')}
+        {describeReplacement(log)}
       </Text>
       {log.reasonText && <Comment>{log.reasonText}</Comment>}
       {isPending && (
