@@ -15,6 +15,12 @@ export class FakeSqlite implements Sqlite {
     this.shouldFail = (sql) => isFull && /^(insert|update)/.test(sql);
   }
 
+  /** Frees the WebAssembly memory, which the garbage collector cannot. */
+  deleteFiles() {
+    this.files.forEach((database) => database.close());
+    this.files.clear();
+  }
+
   async openConnection(fileName: string): Promise<SqliteConnection> {
     this.openedFileNames.push(fileName);
     if (!this.files.has(fileName)) this.files.set(fileName, new (await sqlJsPromise).Database());
