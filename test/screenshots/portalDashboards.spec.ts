@@ -35,9 +35,10 @@ definePortalTour('dashboards', async ({ portal, capture }) => {
 
 definePortalTour('change-out list', async ({ portal, capture }) => {
   const { page } = portal;
+  const directory = `screenshots/portal-${page.viewportSize()!.width}`;
 
   async function print(name: string) {
-    const path = `screenshots/portal-${page.viewportSize()!.width}/${name}.pdf`;
+    const path = `${directory}/${name}.pdf`;
     await page.pdf({ path, format: 'A4', preferCSSPageSize: true });
   }
 
@@ -55,7 +56,8 @@ definePortalTour('change-out list', async ({ portal, capture }) => {
   await page.keyboard.press('Escape');
   await page.getByRole('switch').click();
   await expect(portal.getButton('Show more')).toBeVisible();
-  await capture('change-out-past-rated-life');
+  // Not `capture`: axe takes minutes on 1,000 rows.
+  await page.screenshot({ path: `${directory}/change-out-past-rated-life.png` });
   await print('change-out-past-rated-life');
 });
 

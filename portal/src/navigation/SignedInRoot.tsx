@@ -77,7 +77,8 @@ export function SignedInRoot() {
           <Layout />
         </ModalsProvider>
       </div>
-      <ScrollRestoration />
+      {/* Every full page load has the key "default", whatever its address. */}
+      <ScrollRestoration getKey={({ key, pathname }) => (key === 'default' ? pathname : key)} />
     </WorkspaceProvider>
   );
 }

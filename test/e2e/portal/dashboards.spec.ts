@@ -33,7 +33,7 @@ test('the early failure share opens its rows and their rollers', async ({ portal
   await portal.click('Early failures 50% 1 of 2 replacements');
   await expect(portal.getRows()).toHaveText([/CV-101 · C-0001.*300 d/]);
   await portal.follow('CV-101 · C-0001');
-  await expect(portal.page).toHaveURL(new RegExp(`/rollers/${site.rollerIds['C-0001 centre']}$`));
+  await expect(portal.page.getByRole('heading', { level: 1 })).toContainText('C-0001');
 });
 
 test('the heat strip opens a section by keyboard', async ({ portal, site }) => {

@@ -32,6 +32,12 @@
   gap: 16px;
 }
 
+@media (max-width: 74em) {
+  .tiles:has(> :nth-child(4)) {
+    grid-template-columns: 1fr 1fr;
+  }
+}
+
 .tile {
   composes: card;
   position: relative;

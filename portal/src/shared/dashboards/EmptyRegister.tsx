@@ -1,5 +1,5 @@
 import { Button } from '@mantine/core';
-import { mdiCircleDouble } from '@mdi/js';
+import { mdiRecordCircleOutline } from '@mdi/js';
 import { Link } from 'react-router';
 
 import { Card, EmptyState } from '../components';
@@ -10,7 +10,7 @@ export function EmptyRegister() {
   return (
     <Card>
       <EmptyState
-        icon={mdiCircleDouble}
+        icon={mdiRecordCircleOutline}
         tone="neutral"
         title="No idlers are mapped here yet"
         message={`This page fills in once the idler register has rollers. ${

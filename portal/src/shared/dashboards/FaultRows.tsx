@@ -8,9 +8,9 @@ import {
   useUrlFilters,
 } from '../hooks/useUrlFilters';
 import { useSite } from '../session/workspace';
-import { FAULT_TYPE_LABELS } from '../utils/idlerLabels';
+import { FAULT_TYPE_LABELS, SEVERITIES } from '../utils/idlerLabels';
 import { listFaultRows } from './dashboardApi';
-import { ROLLER_COLUMNS, SEVERITY_PILLS } from './rollerColumns';
+import { ROLLER_COLUMNS } from './rollerColumns';
 import { NO_ROWS, type ParentPage, RowsPage } from './RowsPage';
 
 const FILTERS = {
@@ -24,7 +24,7 @@ const FILTERS = {
 const COLUMNS: Column<Schemas['FaultRow'], 'received'>[] = [
   ...ROLLER_COLUMNS,
   { label: 'Fault', render: (row) => FAULT_TYPE_LABELS[row.type] },
-  { label: 'Severity', render: (row) => <Pill {...SEVERITY_PILLS[row.severity]} /> },
+  { label: 'Severity', render: (row) => <Pill {...SEVERITIES[row.severity]} /> },
   { label: 'Part', isSecondary: true, render: (row) => row.partNumber },
   { label: 'Status', render: (row) => (row.resolvedAt ? 'Resolved' : 'Open') },
   {

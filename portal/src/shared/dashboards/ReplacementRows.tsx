@@ -12,6 +12,7 @@ import {
 } from '../hooks/useUrlFilters';
 import { useSite } from '../session/workspace';
 import { formatCalendarDate } from '../utils/dates';
+import { REASON_LABELS } from '../utils/idlerLabels';
 import { exportReplacementRows, listReplacementRows } from './dashboardApi';
 import { formatDays } from './formats';
 import { ROLLER_COLUMNS } from './rollerColumns';
@@ -33,14 +34,6 @@ const TERMS = {
   failure: 'Failures',
   preventive: 'Preventive replacements',
 } as const;
-
-const REASON_LABELS: Record<Schemas['ReplacementReason'], string> = {
-  fault: 'Logged fault',
-  failed: 'Failed',
-  worn: 'Worn',
-  preventive: 'Preventive',
-  other: 'Other',
-};
 
 const COLUMNS: Column<Schemas['ReplacementRow'], Schemas['ReplacementSort']>[] = [
   ...ROLLER_COLUMNS,

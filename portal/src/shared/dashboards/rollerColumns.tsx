@@ -1,19 +1,11 @@
-import { mdiAlertOctagon, mdiInformation, mdiWrench } from '@mdi/js';
-
 import type { Schemas } from '../api/types';
-import { type Column, type PillProps, TitleCell } from '../components';
+import { type Column, TitleCell } from '../components';
 import { formatChainage, POSITION_LABELS, SLOT_LABELS } from '../utils/idlerLabels';
 
 type RollerLocation = Pick<
   Schemas['FaultRow'],
   'rollerId' | 'conveyorCode' | 'stationCode' | 'position' | 'slot' | 'chainage'
 >;
-
-export const SEVERITY_PILLS: Record<Schemas['FaultSeverity'], PillProps & { label: string }> = {
-  minor: { tone: 'info', icon: mdiInformation, label: 'Minor' },
-  needs_repair: { tone: 'corrective', icon: mdiWrench, label: 'Needs repair' },
-  critical: { tone: 'critical', icon: mdiAlertOctagon, label: 'Critical' },
-};
 
 export const getRollerPath = (rollerId: string) => `/register/rollers/${rollerId}`;
 

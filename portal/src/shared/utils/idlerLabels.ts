@@ -32,7 +32,7 @@ export function formatChainage(chainage: number): string {
   return `${formatNumber(chainage, 1)} m`;
 }
 
-export const SEVERITIES: Record<Schemas['FaultSeverity'], PillProps> = {
+export const SEVERITIES: Record<Schemas['FaultSeverity'], PillProps & { label: string }> = {
   minor: { tone: 'info', icon: mdiInformationOutline, label: 'Minor' },
   needs_repair: { tone: 'corrective', icon: mdiWrench, label: 'Needs repair' },
   critical: { tone: 'critical', icon: mdiAlertOctagon, label: 'Critical' },

@@ -2,11 +2,12 @@ import { Checkbox, Stack, Text } from '@mantine/core';
 import { memo } from 'react';
 
 import { Pill, TitleCell } from '../../../shared/components';
-import { formatDays, getRollerPath, SEVERITY_PILLS } from '../../../shared/dashboards';
+import { formatDays, getRollerPath } from '../../../shared/dashboards';
 import {
   FAULT_TYPE_LABELS,
   formatChainage,
   POSITION_LABELS,
+  SEVERITIES,
   SLOT_LABELS,
 } from '../../../shared/utils/idlerLabels';
 import type { ChangeOutItem } from '../changeOutApi';
@@ -70,8 +71,8 @@ function Reasons({ faults, isPastRatedLife, ageDays, ratedLifeDays }: ChangeOutI
       {faults.map(({ id, type, severity }) => (
         <Pill
           key={id}
-          {...SEVERITY_PILLS[severity]}
-          label={`${FAULT_TYPE_LABELS[type]} · ${SEVERITY_PILLS[severity].label.toLowerCase()}`}
+          {...SEVERITIES[severity]}
+          label={`${FAULT_TYPE_LABELS[type]} · ${SEVERITIES[severity].label.toLowerCase()}`}
         />
       ))}
       {isPastRatedLife && faults.length === 0 && (

@@ -1,5 +1,5 @@
 import { Box, Button, Checkbox, Text, VisuallyHidden } from '@mantine/core';
-import { mdiCheckAll, mdiCircleDouble } from '@mdi/js';
+import { mdiCheckAll, mdiRecordCircleOutline } from '@mdi/js';
 
 import { EmptyState, Notice } from '../../../shared/components';
 import { formatCount, formatNumber } from '../../../shared/utils/text';
@@ -106,7 +106,7 @@ function EmptyList({ hasRegister }: { hasRegister: boolean }) {
     />
   ) : (
     <EmptyState
-      icon={mdiCircleDouble}
+      icon={mdiRecordCircleOutline}
       tone="neutral"
       title="No idlers are mapped here yet"
       message="The idler register has no rollers on these conveyors. Choose others."

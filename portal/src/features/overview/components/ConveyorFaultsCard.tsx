@@ -1,4 +1,4 @@
-import { mdiCircleDouble } from '@mdi/js';
+import { mdiRecordCircleOutline } from '@mdi/js';
 
 import type { Schemas } from '../../../shared/api/types';
 import { Card } from '../../../shared/components';
@@ -51,7 +51,7 @@ export function ConveyorFaultsCard({ openFaults, conveyors }: Overview) {
           }))}
         />
       ) : (
-        <CardMessage icon={mdiCircleDouble}>
+        <CardMessage icon={mdiRecordCircleOutline}>
           Roller faults can be logged once the idler register is imported.
         </CardMessage>
       )}

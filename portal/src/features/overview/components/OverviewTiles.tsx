@@ -1,4 +1,4 @@
-import { mdiBellCheckOutline, mdiBellOffOutline, mdiCircleDouble } from '@mdi/js';
+import { mdiBellCheckOutline, mdiBellOffOutline, mdiRecordCircleOutline } from '@mdi/js';
 
 import { OUTCOMES, type Stat, StatTiles } from '../../../shared/components';
 import { useRowsLink } from '../../../shared/dashboards';
@@ -35,7 +35,7 @@ export function OverviewTiles({ openEvents, undeliveredAlertCount, openFaults }:
           caption: openFaults
             ? `${formatNumber(openFaults.critical)} critical`
             : 'no idlers mapped',
-          icon: mdiCircleDouble,
+          icon: mdiRecordCircleOutline,
           tone: 'info',
           onClick: () => openLink(buildLink('/overview/faults', { status: 'open' })),
         },
