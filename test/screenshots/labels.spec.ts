@@ -1,7 +1,7 @@
 import { getDemoAccount } from '../e2e/support/demoAccounts';
 import { expect } from '../e2e/support/fixtures';
 import { getLabelLink, showCode } from '../e2e/support/labels';
-import { createTestSite } from '../e2e/support/server';
+import { callApiAs, createTestSite, submitInspection } from '../e2e/support/server';
 import { defineTour } from './capture';
 import { definePortalTour } from './portalTour';
 
@@ -54,4 +54,15 @@ definePortalTour('labels', async ({ portal, capture, captureLoadStates }) => {
   await expect(portal.page.getByRole('alert')).toBeVisible();
   await capture('labels-unknown-station');
   await captureLoadStates('labels', '/labels', /station-labels/);
+});
+
+definePortalTour('report and empty labels', async ({ portal, capture }) => {
+  const site = await createTestSite();
+  const { id } = await submitInspection(site, ['Tracking true', 'Guard missing']);
+  await portal.openAs(site.users.planner, `/inspections/${id}`);
+  await capture('labels-report-button');
+  await callApiAs(site.users.admin, `/conveyors/${site.conveyorId}/archive`, {});
+  await portal.open('/labels');
+  await expect(portal.getHeading('Nothing to label yet')).toBeVisible();
+  await capture('labels-empty');
 });

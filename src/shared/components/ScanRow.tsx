@@ -3,21 +3,35 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
+import { useTextLayout } from '../hooks/useTextLayout';
 import { colors, radius, spacing, touchTarget } from '../theme';
+import { Button } from './Button';
+import { Icon } from './Icon';
+import { Stack } from './Stack';
+import { Touchable } from './Touchable';
 
-/** `children`, with the scan button on their right. */
+/** `children`, with the scan button on their right, or below them when text is large. */
 export function ScanRow({ isCompact, children }: PropsWithChildren<{ isCompact?: boolean }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isStacked } = useTextLayout();
+  const openScanner = () => navigation.navigate('Scanner');
+  if (isStacked) {
+    return (
+      <Stack>
+        {children}
+        <Button variant="secondary" label={t('scanner.title')} onPress={openScanner} />
+      </Stack>
+    );
+  }
+
   const size = isCompact ? touchTarget.minimum : touchTarget.button;
   return (
     <View style={styles.row}>
       <View style={styles.content}>{children}</View>
       <Touchable
         aria-label={t('scanner.title')}
-        onPress={() => navigation.navigate('Scanner')}
+        onPress={openScanner}
         style={[styles.button, { width: size, height: size }]}
       >
         <Icon name="qrcode-scan" isFixedSize color={colors.primary} />

@@ -5,7 +5,8 @@ import type { QueryParameters } from '../../shared/api/types';
 
 export type LabelParameters = QueryParameters<'downloadStationLabels'>;
 
-const SUGGESTION_COUNT = 8;
+// As many as the dropdown shows without scrolling.
+const SUGGESTION_COUNT = 6;
 
 export function downloadLabels(conveyorId: string, query: LabelParameters) {
   const params = { path: { conveyor_id: conveyorId }, query };

@@ -6,8 +6,9 @@ import type { ScreenProps } from '../../../navigation/routes';
 import { Button } from '../../../shared/components/Button';
 import { LoadingScreen } from '../../../shared/components/LoadingScreen';
 import { showToast } from '../../../shared/components/toast';
+import { useAction } from '../../../shared/hooks/useAction';
 import { useSelectedSite } from '../../../shared/hooks/useSites';
-import { useCurrentUser } from '../../../shared/session/contexts';
+import { useCurrentUser, useSession } from '../../../shared/session/contexts';
 import { selectConveyor, selectSite } from '../../../store/useSettingsStore';
 import { ProblemScreen } from '../components/ProblemScreen';
 import { useLabelResolution } from '../hooks/useLabelResolution';
@@ -19,7 +20,12 @@ export function LabelScreen({ route, navigation }: ScreenProps<'Label'>) {
   const { sites } = useCurrentUser();
   const selectedSite = useSelectedSite();
   const isFocused = useIsFocused();
-  const { data, error, isFetching, refetch } = useLabelResolution(route.params.link);
+  const { data, error, refetch } = useLabelResolution(route.params.link);
+  const { connection } = useSession();
+  const retry = useAction(async () => {
+    await connection.probe();
+    await refetch();
+  });
 
   const openDestination = useEffectEvent(({ siteId, conveyorId, station }: LabelDestination) => {
     if (siteId !== selectedSite?.id) {
@@ -37,15 +43,15 @@ export function LabelScreen({ route, navigation }: ScreenProps<'Label'>) {
   if (!data?.problem) {
     return <LoadingScreen title={t('scanner.opening')} error={error} onRetry={refetch} />;
   }
-  const retry = {
+  const retryAction = {
     label: t('actions.tryAgain'),
-    isLoading: isFetching,
-    onPress: () => void refetch(),
+    isLoading: retry.isPending,
+    onPress: retry.run,
   };
   return (
     <ProblemScreen
       problem={data.problem}
-      action={data.problem === 'notDownloaded' ? retry : undefined}
+      action={data.problem === 'notDownloaded' ? retryAction : undefined}
       footer={
         <Button
           icon="qrcode-scan"

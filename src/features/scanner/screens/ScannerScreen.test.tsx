@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { createJsonResponse } from '../../../../test/fakes/responses';
+import { createJsonResponse, createProblemResponse } from '../../../../test/fakes/responses';
 import { conveyor, site, technician } from '../../../../test/helpers/builders';
 import { createIdlerPhone } from '../../../../test/helpers/idlerActions';
 import {
@@ -94,6 +94,18 @@ describe('scanning', () => {
     await findHeading('This label is not on this phone yet');
     phone.server.bundle = createIdlerBundle({ revision: 2, stations: [station, newStation] });
     await act(() => phone.setConnected(true));
+
+    expect(await findHeading(/^C-0933/)).toBeOnTheScreen();
+  });
+
+  it('tries again on request after a failed download', async () => {
+    await openScanner();
+    phone.server.intercept(`GET /sites/${site.id}/bundle`, () => createProblemResponse(503));
+    await scan(NEW_STATION_LINK);
+    await findHeading('This label is not on this phone yet');
+    phone.server.clearInterceptors();
+    phone.server.bundle = createIdlerBundle({ revision: 2, stations: [station, newStation] });
+    await tap('Try again');
 
     expect(await findHeading(/^C-0933/)).toBeOnTheScreen();
   });

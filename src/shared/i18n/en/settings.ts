@@ -24,7 +24,7 @@ export const settings = {
   dataCollection: {
     title: 'What this app collects',
     introduction:
-      'All of this is linked to your account and goes to your organisation’s Beltround server, and nowhere else. The app has no advertising or tracking.',
+      'All of this is linked to your account and goes to your organisation’s Beltround server, and nowhere else. The app has no advertising or tracking. On Android, the label scanner is Google’s: it sends Google usage statistics, but no pictures.',
     contact: {
       title: 'Contact details',
       text: 'Your name, email address and phone number, as your administrator entered them. They show who logged a record, and where to send a planner’s alerts.',
