@@ -6,7 +6,7 @@ from beltround.accounts.access import ADMIN_ROLES
 from beltround.accounts.caller import CallerDep
 from beltround.core.body_limit import MEGABYTE, BodyLimit
 from beltround.core.errors import ErrorCode
-from beltround.core.problems import PROBLEM_MEDIA_TYPE, build_problem
+from beltround.core.problems import PROBLEM_MEDIA_TYPE, Problem, build_problem
 from beltround.core.schemas import Id
 from beltround.register.schemas import DryRunQuery
 from beltround.register_import import service
@@ -24,7 +24,9 @@ router = APIRouter(tags=["register"])
 @router.post(
     "/sites/{site_id}/register-imports",
     response_model=RegisterImport,
-    responses={422: {"model": RegisterImportProblem, "description": "Errors, or a question"}},
+    responses={
+        422: {"model": RegisterImportProblem | Problem, "description": "Errors, or a question"}
+    },
 )
 def import_register(
     site_id: Id,

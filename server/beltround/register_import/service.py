@@ -1,3 +1,5 @@
+from itertools import islice
+
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
@@ -5,16 +7,17 @@ from beltround.core.dates import get_start_of_today
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.register_import.checks import FILE_CHECKS, PLAN_CHECKS, run_checks
 from beltround.register_import.layout import open_table
-from beltround.register_import.limits import MAX_FILE_BYTES
+from beltround.register_import.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MAX_ROW_NUMBER
 from beltround.register_import.merging import merge_changes
 from beltround.register_import.notation import Notation
 from beltround.register_import.planning import plan_changes
 from beltround.register_import.preview import count_actions, list_preview_items
-from beltround.register_import.refusals import build_unreadable_error
+from beltround.register_import.refusals import build_row_limit_error, build_unreadable_error
 from beltround.register_import.row_errors import RowErrors
 from beltround.register_import.rows import RowReader, build_parsers
 from beltround.register_import.schemas import RegisterImport, RegisterUpload
 from beltround.register_import.staging import stage_rollers
+from beltround.register_import.tables import Table
 from beltround.sites.service import get_site, lock_site
 
 
@@ -28,7 +31,11 @@ def import_register(
 ) -> RegisterImport:
     """Import every row or none. Logs from the field wait only from `lock_site` to the commit."""
     today = get_start_of_today(get_site(session, user, site_id).timezone).date()
-    table, layout = open_table(_read_file(upload), upload)
+    data = _read_file(upload)
+    table, layout = open_table(data, upload)
+    if table.delimiter and data.count(b"\n") > layout.header_row + MAX_ROW_COUNT:
+        # Counting is several times faster than staging up to the limit.
+        _refuse_too_many_rows(table, layout.header_row)
     errors = RowErrors(layout)
     reader = RowReader(table, layout, build_parsers(Notation(table, layout, upload), today), errors)
     roller_count = stage_rollers(session, reader)
@@ -53,6 +60,11 @@ def import_register(
         layout=layout,
         note_rows=reader.note_rows,
     )
+
+
+def _refuse_too_many_rows(table: Table, header_row: int) -> None:
+    if sum(map(any, islice(table.read_rows(), header_row, MAX_ROW_NUMBER))) > MAX_ROW_COUNT:
+        raise build_row_limit_error()
 
 
 def _read_file(upload: RegisterUpload) -> bytes:
