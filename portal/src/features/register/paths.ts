@@ -1,5 +1,6 @@
+export { getRollerPath } from '../../shared/dashboards';
+
 export const REGISTER_LINK = { label: 'Idler register', path: '/register' };
 export const IMPORT_PATH = '/register/import';
 
 export const getStationPath = (stationId: string) => `/register/stations/${stationId}`;
-export const getRollerPath = (rollerId: string) => `/register/rollers/${rollerId}`;

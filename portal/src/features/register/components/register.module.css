@@ -1,35 +1,3 @@
-.tableFrame {
-  max-height: 460px;
-  overflow: auto;
-  border-radius: 0 0 16px 16px;
-}
-
-.tableFrame[data-full-height] {
-  max-height: none;
-}
-
-.table {
-  font-variant-numeric: tabular-nums;
-}
-
-.table :is(th, td) {
-  padding: 11px 12px;
-}
-
-.table :is(th, td):first-child {
-  padding-left: 20px;
-}
-
-.table :is(th, td):last-child {
-  padding-right: 20px;
-}
-
-.table th {
-  color: var(--color-textSecondary);
-  font-weight: 500;
-  white-space: nowrap;
-}
-
 .slotLink {
   border-radius: 999px;
   text-decoration: none;

@@ -1,4 +1,4 @@
-import { Box, Group } from '@mantine/core';
+import { Box } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useQuery } from '@tanstack/react-query';
 import { useParams } from 'react-router';
@@ -6,17 +6,19 @@ import { useParams } from 'react-router';
 import {
   AddButton,
   ArchivePill,
+  buildActionsColumn,
   Card,
+  type Column,
   Page,
   Pill,
   QueryState,
   TitleCell,
 } from '../../../shared/components';
+import { SummaryTable } from '../../../shared/dashboards';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { useRecordSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { formatRollerSize, SLOT_LABELS } from '../../../shared/utils/idlerLabels';
-import { PlainTable } from '../components/PlainTable';
 import { RollerActions } from '../components/rollers/RollerActions';
 import { listEmptySlots, RollerDialog } from '../components/rollers/RollerDialog';
 import { RollerSetDiagram } from '../components/RollerSetDiagram';
@@ -27,6 +29,27 @@ import { describeLocation } from '../location';
 import { getRollerPath, REGISTER_LINK } from '../paths';
 import type { Roller } from '../rollerApi';
 import { getStationQuery, type Station } from '../stationApi';
+
+const COLUMNS: Column<Roller>[] = [
+  {
+    label: 'Slot',
+    render: ({ id, slot }) => <TitleCell title={SLOT_LABELS[slot]} to={getRollerPath(id)} />,
+  },
+  {
+    label: 'Part',
+    render: (roller) => (
+      <TitleCell
+        title={roller.partNumber}
+        subtitle={`${formatRollerSize(roller)} · ${roller.bearing}`}
+      />
+    ),
+  },
+  {
+    label: 'Installed',
+    render: ({ installedAt }) => (installedAt ? formatCalendarDate(installedAt) : 'Not known'),
+  },
+  { label: 'Status', render: (roller) => <Pill {...describeRollerStatus(roller)} /> },
+];
 
 export function StationPage() {
   const query = useQuery(getStationQuery(useParams().stationId!));
@@ -54,6 +77,9 @@ function StationRollers({ station }: { station: Station }) {
   const isAdmin = useIsAdmin();
   const dialog = useDialog<Roller>();
   const canAdd = isAdmin && listEmptySlots(station).length > 0;
+  const actionsColumn = buildActionsColumn((roller: Roller) => (
+    <RollerActions roller={roller} onEdit={() => dialog.open(roller)} />
+  ));
   return (
     <Card
       title="Rollers"
@@ -64,23 +90,11 @@ function StationRollers({ station }: { station: Station }) {
       <Box p={20} pt={4}>
         <RollerSetDiagram station={station} />
       </Box>
-      <PlainTable
+      <SummaryTable
         label="Rollers"
-        isFullHeight
-        headers={['Slot', 'Part', 'Installed', 'Status']}
-        rows={station.rollers.map((roller) => [
-          <TitleCell key="slot" title={SLOT_LABELS[roller.slot]} to={getRollerPath(roller.id)} />,
-          <TitleCell
-            key="part"
-            title={roller.partNumber}
-            subtitle={`${formatRollerSize(roller)} · ${roller.bearing}`}
-          />,
-          roller.installedAt ? formatCalendarDate(roller.installedAt) : 'Not known',
-          <Group key="status" justify="space-between" wrap="nowrap">
-            <Pill {...describeRollerStatus(roller)} />
-            {isAdmin && <RollerActions roller={roller} onEdit={() => dialog.open(roller)} />}
-          </Group>,
-        ])}
+        columns={isAdmin ? [...COLUMNS, actionsColumn] : COLUMNS}
+        rows={station.rollers}
+        getRowId={(roller) => roller.id}
       />
       {dialog.isOpen && (
         <RollerDialog station={station} roller={dialog.subject} onClose={dialog.close} />

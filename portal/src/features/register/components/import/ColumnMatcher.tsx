@@ -3,9 +3,9 @@ import { useState } from 'react';
 
 import type { Schemas } from '../../../../shared/api/types';
 import { Card, Pill } from '../../../../shared/components';
+import { SummaryTable } from '../../../../shared/dashboards';
 import { FIELDS, type RegisterField } from '../../fields';
 import type { ImportAnswers } from '../../importApi';
-import { PlainTable } from '../PlainTable';
 
 type ColumnChoice = RegisterField | 'ignored';
 
@@ -34,6 +34,11 @@ export function ColumnMatcher({ layout, description, onAnswer }: Props) {
     layout.columns.map(({ field }): ColumnChoice => field ?? 'ignored'),
   );
   const mistake = findMistake(choices);
+
+  function setChoice(columnIndex: number, newChoice: ColumnChoice): void {
+    setChoices(choices.map((choice, index) => (index === columnIndex ? newChoice : choice)));
+  }
+
   return (
     <Card
       title="Match the columns"
@@ -50,36 +55,37 @@ export function ColumnMatcher({ layout, description, onAnswer }: Props) {
         </Group>
       }
     >
-      <PlainTable
+      <SummaryTable
         label="Columns of the file"
-        isFullHeight
-        headers={['Column in your file', 'First values', 'Import as']}
-        rows={layout.columns.map(({ letter, header, samples }, index) => [
-          <Group key="header" gap={8} fw={600}>
-            {header ? `${letter} · ${header}` : letter}
-            {choices[index] === 'ignored' && samples.length > 0 && (
-              <Pill tone="corrective" label="Left out" />
-            )}
-          </Group>,
-          <Text key="samples" inherit c="dimmed">
-            {samples.join(' · ') || 'Empty'}
-          </Text>,
-          <NativeSelect
-            key="choice"
-            aria-label={`Column ${letter}`}
-            data={OPTIONS}
-            miw={180}
-            my={-5}
-            value={choices[index]}
-            onChange={({ target }) =>
-              setChoices(
-                choices.map((choice, other) =>
-                  other === index ? (target.value as ColumnChoice) : choice,
-                ),
-              )
-            }
-          />,
-        ])}
+        rows={layout.columns.map((column, index) => ({ ...column, index }))}
+        getRowId={({ letter }) => letter}
+        columns={[
+          {
+            label: 'Column in your file',
+            render: ({ letter, header, samples, index }) => (
+              <Group gap={8} fw={600}>
+                {header ? `${letter} · ${header}` : letter}
+                {choices[index] === 'ignored' && samples.length > 0 && (
+                  <Pill tone="corrective" label="Left out" />
+                )}
+              </Group>
+            ),
+          },
+          { label: 'First values', render: ({ samples }) => samples.join(' · ') || 'Empty' },
+          {
+            label: 'Import as',
+            isCompact: true,
+            render: ({ letter, index }) => (
+              <NativeSelect
+                aria-label={`Column ${letter}`}
+                data={OPTIONS}
+                w={190}
+                value={choices[index]}
+                onChange={({ target }) => setChoice(index, target.value as ColumnChoice)}
+              />
+            ),
+          },
+        ]}
       />
     </Card>
   );

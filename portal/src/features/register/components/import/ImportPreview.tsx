@@ -2,11 +2,11 @@ import { Group, Tabs, Text } from '@mantine/core';
 import { mdiArchiveOutline, mdiCheckAll, mdiShieldCheckOutline } from '@mdi/js';
 
 import type { Schemas } from '../../../../shared/api/types';
-import { Card, EmptyState, Notice } from '../../../../shared/components';
+import { Card, type Column, EmptyState, Notice, TitleCell } from '../../../../shared/components';
+import { SummaryTable } from '../../../../shared/dashboards';
 import { formatCount, formatNumber } from '../../../../shared/utils/text';
 import { formatFieldValue } from '../../fields';
 import type { ImportResult } from '../../importApi';
-import { PlainTable } from '../PlainTable';
 
 type PreviewItem = Schemas['PreviewItem'];
 
@@ -46,6 +46,12 @@ function describeItem({ action, differences }: PreviewItem) {
     </Group>
   );
 }
+
+const COLUMNS: Column<PreviewItem>[] = [
+  { label: 'Row', isCompact: true, render: ({ row }) => formatNumber(row) },
+  { label: 'Name', render: ({ name }) => <TitleCell title={name} /> },
+  { label: 'Details', render: describeItem },
+];
 
 /** What the import leaves alone. */
 export function ImportNotices({ result: { counts, noteRows } }: { result: ImportResult }) {
@@ -109,16 +115,11 @@ export function ImportPreview({ result }: { result: ImportResult }) {
         </Tabs.List>
         {groups.map(({ id, label, count, items }) => (
           <Tabs.Panel key={id} value={id}>
-            <PlainTable
+            <SummaryTable
               label={label}
-              headers={['Row', 'Name', 'Details']}
-              rows={items.map((item) => [
-                formatNumber(item.row),
-                <Text key="name" inherit fw={600}>
-                  {item.name}
-                </Text>,
-                describeItem(item),
-              ])}
+              columns={COLUMNS}
+              rows={items}
+              getRowId={({ row }) => String(row)}
             />
             {count > items.length && (
               <Text size="sm" c="dimmed" px={20} py={14}>

@@ -1,9 +1,20 @@
-import { Code, Text } from '@mantine/core';
+import { Code } from '@mantine/core';
 
-import { Card, Notice } from '../../../../shared/components';
+import { Card, type Column, Notice, TitleCell } from '../../../../shared/components';
+import { SummaryTable } from '../../../../shared/dashboards';
 import { formatCount, formatNumber } from '../../../../shared/utils/text';
 import type { ImportProblem } from '../../importApi';
-import { PlainTable } from '../PlainTable';
+
+const COLUMNS: Column<ImportProblem['errors'][number]>[] = [
+  { label: 'Row', isCompact: true, render: ({ row }) => <TitleCell title={formatNumber(row)} /> },
+  {
+    label: 'Column',
+    render: ({ columnLetter, column }) =>
+      [columnLetter, column].filter(Boolean).join(' · ') || 'Whole row',
+  },
+  { label: 'Value', render: ({ value }) => value && <Code fz="xs">{value}</Code> },
+  { label: 'What to do', render: ({ message }) => message },
+];
 
 export function RowErrorList({ problem: { errors, errorCount } }: { problem: ImportProblem }) {
   return (
@@ -16,21 +27,11 @@ export function RowErrorList({ problem: { errors, errorCount } }: { problem: Imp
         description={errorCount > errors.length && `These are the first ${errors.length}.`}
         isFlush
       >
-        <PlainTable
+        <SummaryTable
           label="Errors"
-          headers={['Row', 'Column', 'Value', 'What to do']}
-          rows={errors.map(({ row, column, columnLetter, value, message }) => [
-            <Text key="row" inherit fw={600}>
-              {formatNumber(row)}
-            </Text>,
-            [columnLetter, column].filter(Boolean).join(' · ') || 'Whole row',
-            value && (
-              <Code key="value" fz="xs" style={{ overflowWrap: 'anywhere' }}>
-                {value}
-              </Code>
-            ),
-            message,
-          ])}
+          columns={COLUMNS}
+          rows={errors}
+          getRowId={(error) => `${error.row} ${error.columnLetter} ${error.message}`}
         />
       </Card>
     </>
