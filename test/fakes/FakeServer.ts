@@ -2,6 +2,7 @@ import type { AxiosAdapter } from 'axios';
 
 import type { CurrentUser, SiteEvent } from '../../src/shared/api/types';
 import { createBundle, technician } from '../helpers/builders';
+import { createInspectionStatus } from '../helpers/inspectionStatus';
 import {
   createJsonResponse,
   createProblemResponse,
@@ -20,6 +21,7 @@ export class FakeServer {
   users: CurrentUser[] = [technician];
   bundle = createBundle();
   events: SiteEvent[] = [];
+  inspectionStatus = createInspectionStatus();
   isReachable = true;
   acceptsRefreshTokens = true;
   readonly photoIds = new Set<string>();
@@ -89,6 +91,8 @@ export class FakeServer {
 
     if (route === 'GET /me') return createJsonResponse(user);
     if (route.endsWith('/bundle')) return createJsonResponse(this.bundle);
+    if (route.endsWith('/inspection-status')) return createJsonResponse(this.inspectionStatus);
+    if (route.endsWith('/repeats')) return createJsonResponse({ items: [] });
     if (route === 'GET /events')
       return createJsonResponse({ items: this.events, nextCursor: null });
     if (route === 'GET /events/counts') {

@@ -1,1 +1,2 @@
 export { OwnEventList } from './components/OwnEventList';
+export { describeStation } from './eventSource';

@@ -10,6 +10,7 @@ import {
   listDrafts,
   updateDraft,
 } from '../../shared/database/repositories/inspectionRepository';
+import { markInspectionPending } from '../../shared/database/repositories/inspectionStatusRepository';
 import { listRecordPhotos } from '../../shared/database/repositories/photoRepository';
 import { saveSuggestion } from '../../shared/database/repositories/suggestionRepository';
 import { enqueueRecord } from '../../shared/database/repositories/syncQueueRepository';
@@ -82,6 +83,7 @@ export async function submitDraft(
   }
 
   await updateDraft(queries, inspectionId, { submittedAt });
+  await markInspectionPending(queries, inspectionId);
   await enqueueRecord(queries, {
     recordId: inspectionId,
     kind: 'inspection',

@@ -1,5 +1,13 @@
 import type { ApiClient } from '../api/ApiClient';
-import type { EventCounts, EventPriority, EventStatus, Page, SiteEvent } from '../api/types';
+import type {
+  EventCounts,
+  EventPriority,
+  EventRepeat,
+  EventStatus,
+  Page,
+  Schemas,
+  SiteEvent,
+} from '../api/types';
 
 export interface EventQuery {
   siteId: string;
@@ -37,4 +45,19 @@ export function acknowledgeEvent(api: ApiClient, eventId: string): Promise<SiteE
 
 export function closeEvent(api: ApiClient, eventId: string, note: string): Promise<SiteEvent> {
   return api.request({ method: 'POST', url: `/events/${eventId}/close`, data: { note } });
+}
+
+export function fetchEventRepeats(
+  api: ApiClient,
+  eventId: string,
+): Promise<{ items: EventRepeat[] }> {
+  return api.request({ url: `/events/${eventId}/repeats` });
+}
+
+export function closeEvents(
+  api: ApiClient,
+  eventIds: string[],
+  note: string,
+): Promise<Schemas['EventBulkCloseResult']> {
+  return api.request({ method: 'POST', url: '/events/bulk-close', data: { eventIds, note } });
 }

@@ -3,6 +3,7 @@ import type {
   Inspection,
   InspectionCreate,
   InspectionDetail,
+  InspectionStatus,
   InspectionSummary,
   Page,
 } from '../api/types';
@@ -21,4 +22,8 @@ export function fetchOwnInspections(
 
 export function fetchInspection(api: ApiClient, inspectionId: string): Promise<InspectionDetail> {
   return api.request({ url: `/inspections/${inspectionId}` });
+}
+
+export function fetchInspectionStatus(api: ApiClient, siteId: string): Promise<InspectionStatus> {
+  return api.request({ url: `/sites/${siteId}/inspection-status` });
 }

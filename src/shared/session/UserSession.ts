@@ -6,6 +6,7 @@ import type { DeviceServices, Unsubscribe } from '../device/DeviceServices';
 import { PhotoStore } from '../photos/PhotoStore';
 import { BundleSync } from '../sync/BundleSync';
 import { ConnectionMonitor } from '../sync/ConnectionMonitor';
+import { InspectionStatusSync } from '../sync/InspectionStatusSync';
 import { type LiveChange, LiveUpdates } from '../sync/LiveUpdates';
 import { SyncQueue } from '../sync/SyncQueue';
 import type { Clock } from '../utils/clock';
@@ -27,6 +28,7 @@ export class UserSession {
   readonly connection: ConnectionMonitor;
   readonly syncQueue: SyncQueue;
   readonly bundleSync: BundleSync;
+  readonly inspectionStatusSync: InspectionStatusSync;
   readonly queryCache: QueryCache;
   private readonly liveUpdates: LiveUpdates;
   private subscriptions: Unsubscribe[] = [];
@@ -44,6 +46,7 @@ export class UserSession {
     this.connection = new ConnectionMonitor(httpClient, clock);
     this.syncQueue = new SyncQueue(this, this.connection);
     this.bundleSync = new BundleSync(this, getSelectedSiteId);
+    this.inspectionStatusSync = new InspectionStatusSync(this);
     this.queryCache = new QueryCache(database);
     this.liveUpdates = new LiveUpdates(this.api, device.network, clock);
   }
@@ -59,6 +62,12 @@ export class UserSession {
       ),
       device.systemUi.subscribeToForeground(() => this.resumeIfOnline()),
       syncQueue.recordSynced.subscribe(() => void queryCache.invalidateServer()),
+      syncQueue.recordSynced.subscribe(({ kind, siteId }) => {
+        if (kind === 'inspection') void this.inspectionStatusSync.refreshSite(siteId);
+      }),
+      this.bundleSync.userFetched.subscribe(({ siteIds }) => {
+        this.inspectionStatusSync.refreshSites(siteIds).catch(logError);
+      }),
       liveUpdates.changed.subscribe((change) => this.applyLiveChange(change)),
       liveUpdates.resyncNeeded.subscribe(() => void this.refreshFromServer()),
     ];
@@ -107,6 +116,7 @@ export class UserSession {
 
   private applyLiveChange({ entity, siteId }: LiveChange): void {
     if (entity === 'bundle') void this.bundleSync.refreshSite(siteId);
+    void this.inspectionStatusSync.refreshSite(siteId);
     void this.queryCache.invalidateServer(entity);
   }
 }

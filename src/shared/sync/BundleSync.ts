@@ -1,5 +1,4 @@
 import { subDays } from 'date-fns';
-import { createStore } from 'zustand/vanilla';
 
 import type { CurrentUser } from '../api/types';
 import { CHUNK_ROW_COUNT } from '../database/bulkWrite';
@@ -14,29 +13,22 @@ import { fetchSiteBundle } from '../services/bundleApi';
 import { fetchCurrentUser } from '../services/userApi';
 import { getIsoTime } from '../utils/clock';
 import { Emitter } from '../utils/Emitter';
+import { SiteRefresher } from './SiteRefresher';
 import { LAST_SYNCED_AT_KEY, type UploadDependencies } from './uploadRecord';
 
 // The age up to which the server includes logs in a full bundle.
 const LOG_RETENTION_DAYS = 180;
 
-export type BundleStatus =
-  | { phase: 'refreshing' }
-  | { phase: 'storing'; rollerCount: number; fraction: number }
-  | { phase: 'done' }
-  | { phase: 'failed'; error: unknown };
-
 /** Downloads the user's profile and the bundle of each of their sites. */
-export class BundleSync {
-  /** By site id. */
-  readonly statuses = createStore<Partial<Record<string, BundleStatus>>>(() => ({}));
+export class BundleSync extends SiteRefresher {
   readonly userFetched = new Emitter<CurrentUser>();
-  private readonly runningRefreshes = new Map<string, Promise<void>>();
-  private readonly staleSiteIds = new Set<string>();
 
   constructor(
     private readonly dependencies: Pick<UploadDependencies, 'api' | 'database' | 'clock'>,
     private readonly getSelectedSiteId: () => string | null,
-  ) {}
+  ) {
+    super();
+  }
 
   /** Never rejects: a failure becomes the site's status. The selected site goes first. */
   async refreshAll(): Promise<void> {
@@ -56,26 +48,7 @@ export class BundleSync {
     }
   }
 
-  /** Calls during a refresh share one more, because the first may have missed their change. */
-  refreshSite(siteId: string): Promise<void> {
-    this.staleSiteIds.add(siteId);
-    const refresh = this.runningRefreshes.get(siteId) ?? this.refreshUntilCurrent(siteId);
-    this.runningRefreshes.set(siteId, refresh);
-    return refresh;
-  }
-
-  private async refreshUntilCurrent(siteId: string): Promise<void> {
-    this.statuses.setState({ [siteId]: { phase: 'refreshing' } });
-    try {
-      while (this.staleSiteIds.delete(siteId)) await this.downloadBundle(siteId);
-      this.statuses.setState({ [siteId]: { phase: 'done' } });
-    } catch (error) {
-      this.statuses.setState({ [siteId]: { phase: 'failed', error } });
-    }
-    this.runningRefreshes.delete(siteId);
-  }
-
-  private async downloadBundle(siteId: string): Promise<void> {
+  protected async download(siteId: string): Promise<void> {
     const { api, database, clock } = this.dependencies;
     const revision = await database.read((queries) => getBundleRevision(queries, siteId));
     const bundle = await fetchSiteBundle(api, siteId, revision ?? 0);

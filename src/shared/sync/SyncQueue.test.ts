@@ -26,7 +26,13 @@ describe('when online', () => {
     const id = await phone.submitInspection({ outcome: 'corrective', comment: ' Running left ' });
 
     expect(phone.server.records.get(id).answers).toEqual([
-      { questionId: 'q1', choiceId: 'corrective', comment: 'Running left', photoIds: [] },
+      {
+        questionId: 'q1',
+        choiceId: 'corrective',
+        comment: 'Running left',
+        photoIds: [],
+        stationId: null,
+      },
     ]);
     expect(await phone.listQueueEntries()).toEqual([]);
   });

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { SiteEvent } from '../../../shared/api/types';
 import { Card } from '../../../shared/components/Card';
+import { Pill } from '../../../shared/components/Pill';
 import { WrapRow } from '../../../shared/components/Stack';
 import { EventStatusPill, OutcomePill } from '../../../shared/components/statusPills';
 import { Text } from '../../../shared/components/Text';
@@ -23,6 +25,7 @@ interface EventCardProps {
 }
 
 export function EventCard({ event, timezone, now }: EventCardProps) {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const { isStacked } = useTextLayout();
   const [photoId] = event.photoIds;
@@ -54,6 +57,15 @@ export function EventCard({ event, timezone, now }: EventCardProps) {
             <PhotoThumbnail photoId={photoId} width={THUMBNAIL_SIZE} height={THUMBNAIL_SIZE} />
           )}
         </View>
+        {event.repeatCount > 0 && (
+          <WrapRow>
+            <Pill
+              tone="info"
+              icon="repeat"
+              label={t('events.repeats.count', { count: event.repeatCount })}
+            />
+          </WrapRow>
+        )}
       </Card>
     </Touchable>
   );

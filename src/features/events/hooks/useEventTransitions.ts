@@ -1,6 +1,11 @@
 import type { SiteEvent } from '../../../shared/api/types';
 import { saveSuggestion } from '../../../shared/database/repositories/suggestionRepository';
-import { acknowledgeEvent, closeEvent } from '../../../shared/services/eventApi';
+import {
+  acknowledgeEvent,
+  closeEvent,
+  closeEvents,
+  fetchEvent,
+} from '../../../shared/services/eventApi';
 import { useSession } from '../../../shared/session/contexts';
 import { getIsoTime } from '../../../shared/utils/clock';
 import { logError } from '../../../shared/utils/logError';
@@ -23,11 +28,13 @@ export function useEventTransitions(eventId: string) {
 
   return {
     acknowledge: () => applyTransition(acknowledgeEvent(api, eventId)),
-    close(note: string) {
+    close(note: string, repeatIds: string[]) {
       database
         .write((queries) => saveSuggestion(queries, 'note', note, getIsoTime(clock)))
         .catch(logError);
-      return applyTransition(closeEvent(api, eventId, note));
+      if (repeatIds.length === 0) return applyTransition(closeEvent(api, eventId, note));
+      const request = closeEvents(api, [eventId, ...repeatIds], note);
+      return applyTransition(request.then(() => fetchEvent(api, eventId)));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { type InfiniteData, type QueryClient, useQuery } from '@tanstack/react-query';
 
-import type { Page, SiteEvent } from '../../../shared/api/types';
+import type { EventRepeat, Page, SiteEvent } from '../../../shared/api/types';
 import { usePagedQuery } from '../../../shared/hooks/usePagedQuery';
 import {
   type EventQuery,
@@ -38,13 +38,21 @@ function findListedEvent(queryClient: QueryClient, eventId: string): SiteEvent |
     .find((event) => event.id === eventId);
 }
 
+function findRepeat(queryClient: QueryClient, eventId: string): SiteEvent | undefined {
+  return queryClient
+    .getQueriesData<{ items: EventRepeat[] }>({ queryKey: eventKeys.repeatLists, type: 'active' })
+    .flatMap(([, data]) => data?.items ?? [])
+    .find(({ event }) => event.id === eventId)?.event;
+}
+
 /** Starts from the list's copy, so that any listed event opens at once, and offline. */
 export function useEvent(eventId: string) {
   const { api, queryCache } = useSession();
   return useQuery({
     queryKey: eventKeys.detail(eventId),
     queryFn: () => fetchEvent(api, eventId),
-    initialData: () => findListedEvent(queryCache.client, eventId),
+    initialData: () =>
+      findListedEvent(queryCache.client, eventId) ?? findRepeat(queryCache.client, eventId),
     gcTime: 0,
   });
 }

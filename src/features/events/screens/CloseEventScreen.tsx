@@ -18,8 +18,10 @@ import { confirmDeletion } from '../../../shared/utils/confirmDeletion';
 import { joinParts } from '../../../shared/utils/text';
 import { ConnectionNeededNotice } from '../components/ConnectionNeededNotice';
 import { EventSummaryCard } from '../components/EventSummaryCard';
+import { RepeatChecklist } from '../components/RepeatChecklist';
 import { useEvent } from '../hooks/useEvents';
 import { useEventTransitions } from '../hooks/useEventTransitions';
+import { useRepeatSelection } from '../hooks/useRepeatSelection';
 
 export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'>) {
   const { t } = useTranslation('translation', { keyPrefix: 'events.close' });
@@ -28,6 +30,10 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
   const isOnline = useIsOnline();
   const { data: event, error, refetch } = useEvent(eventId);
   const transitions = useEventTransitions(eventId);
+  const repeats = useRepeatSelection(event);
+  const eventCount = 1 + repeats.selectedIds.length;
+  // Kept apart from `eventCount`, which falls as the repeats close.
+  const [sentCount, setSentCount] = useState(1);
   const [text, setText] = useState('');
   const [hasTriedBlank, setHasTriedBlank] = useState(false);
   const note = text.trim();
@@ -36,8 +42,9 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
   const isClosedByUser = isClosed && event.closedByName === user.name && event.closedNote === note;
 
   const close = useAction(async () => {
-    if (note === '') setHasTriedBlank(true);
-    else await transitions.close(note);
+    if (note === '') return setHasTriedBlank(true);
+    setSentCount(eventCount);
+    await transitions.close(note, repeats.selectedIds);
   });
 
   usePreventRemove(note !== '' && !isClosed, async ({ data }) => {
@@ -47,8 +54,8 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
   useEffect(() => {
     if (!isClosedByUser) return;
     navigation.goBack();
-    showToast(t('closed'));
-  }, [isClosedByUser, navigation, t]);
+    showToast(t('closed', { count: sentCount }));
+  }, [isClosedByUser, navigation, sentCount, t]);
 
   if (!event) return <LoadingScreen title={t('title')} error={error} onRetry={refetch} />;
   const { station, fault } = event;
@@ -65,7 +72,7 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
         <>
           <ConnectionNeededNotice />
           <Button
-            label={t('title')}
+            label={t('submit', { count: eventCount })}
             icon="check"
             isDisabled={!isOnline || isClosed}
             isLoading={close.isPending}
@@ -103,6 +110,7 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
         error={hasTriedBlank && note === '' && !isClosed ? t('noteRequired') : undefined}
         onChangeText={setText}
       />
+      {!isClosed && <RepeatChecklist selection={repeats} />}
     </Screen>
   );
 }

@@ -15,6 +15,7 @@ import { EventActions } from '../components/EventActions';
 import { EventFacts } from '../components/EventFacts';
 import { EventSummaryCard } from '../components/EventSummaryCard';
 import { EventTimeline } from '../components/EventTimeline';
+import { RepeatList } from '../components/RepeatList';
 import { useEvent } from '../hooks/useEvents';
 import { buildShareSummary } from '../shareSummary';
 
@@ -55,6 +56,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
       <RefreshFailedNotice error={error} onRetry={() => void refetch()} />
       <EventSummaryCard event={event} showsPhotos />
       <EventFacts event={event} />
+      <RepeatList event={event} />
       <EventTimeline event={event} timezone={timezone} />
     </Screen>
   );

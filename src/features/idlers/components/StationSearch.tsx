@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -25,9 +25,16 @@ interface StationSearchProps {
   conveyor: Conveyor;
   onSelect: (station: StationState) => void;
   isCompact?: boolean;
+  /** Replaces the search bar as the control that opens the search. */
+  renderTrigger?: (open: () => void) => ReactNode;
 }
 
-export function StationSearch({ conveyor, onSelect, isCompact }: StationSearchProps) {
+export function StationSearch({
+  conveyor,
+  onSelect,
+  isCompact,
+  renderTrigger,
+}: StationSearchProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'idlers.search' });
   const { isStacked } = useTextLayout();
   const [input, setInput] = useState('');
@@ -77,7 +84,9 @@ export function StationSearch({ conveyor, onSelect, isCompact }: StationSearchPr
       })}
       onChange={selectStation}
       renderTrigger={(open) =>
-        isCompact ? (
+        renderTrigger ? (
+          renderTrigger(open)
+        ) : isCompact ? (
           <BarButton icon="magnify" label={t('open')} onPress={open} />
         ) : (
           <Touchable aria-label={t('open')} onPress={open} style={fieldStyles.field}>

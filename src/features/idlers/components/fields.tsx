@@ -5,6 +5,7 @@ import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { useDevice } from '../../../shared/session/contexts';
 import { colors, radius, spacing, tones, touchTarget } from '../../../shared/theme';
 
@@ -58,6 +59,7 @@ interface CheckboxFieldProps {
 
 export function CheckboxField({ label, description, isChecked, onChange }: CheckboxFieldProps) {
   const { systemUi } = useDevice();
+  const { isStacked } = useTextLayout();
   return (
     <Touchable
       role="checkbox"
@@ -68,9 +70,9 @@ export function CheckboxField({ label, description, isChecked, onChange }: Check
         systemUi.playSelectionHaptic();
         onChange(!isChecked);
       }}
-      style={[fieldStyles.field, isChecked && styles.checked]}
+      style={[fieldStyles.field, isStacked && styles.stacked, isChecked && styles.checked]}
     >
-      <View style={styles.fill}>
+      <View style={!isStacked && styles.fill}>
         <Text variant="row">{label}</Text>
         <Text variant="secondary">{description}</Text>
       </View>
@@ -100,6 +102,7 @@ export const fieldStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
   invalid: { borderColor: tones.critical.text },
   checked: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });

@@ -7,6 +7,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { OUTCOME_ICONS } from '../../../shared/components/statusPills';
 import { Text } from '../../../shared/components/Text';
 import { colors, spacing, tones } from '../../../shared/theme';
+import { describeStation } from '../../events';
 import type { AnswerItem } from '../answerItems';
 
 interface AnswerRowProps extends PropsWithChildren {
@@ -17,7 +18,7 @@ interface AnswerRowProps extends PropsWithChildren {
 /** A question and its answer. `children` go below them. */
 export function AnswerRow({ item, onPress, children }: AnswerRowProps) {
   const { t } = useTranslation();
-  const { question, choice, comment, questionIndex } = item;
+  const { question, choice, comment, station, questionIndex } = item;
   const isMissing = !choice && question.required;
   const unansweredLabel = t(
     `inspections.answers.${isMissing ? 'missingRequired' : 'missingOptional'}`,
@@ -38,6 +39,11 @@ export function AnswerRow({ item, onPress, children }: AnswerRowProps) {
       <Text variant="row" color={choice ? colors.text : colors.textSecondary}>
         {choice?.label ?? unansweredLabel}
       </Text>
+      {station && (
+        <Text variant="secondary">
+          {t('inspections.station.answer', { station: describeStation(station) })}
+        </Text>
+      )}
       {comment !== null && <Text variant="secondary">{`“${comment}”`}</Text>}
       {Boolean(children) && <View style={styles.extras}>{children}</View>}
     </ListRow>

@@ -5,16 +5,20 @@ import { RowCard } from '../../../shared/components/Card';
 import { ListRow } from '../../../shared/components/ListRow';
 import { Logo } from '../../../shared/components/Logo';
 import { Text } from '../../../shared/components/Text';
+import type { StoredInspectionStatus } from '../../../shared/database/repositories/inspectionStatusRepository';
 import { radius, tones } from '../../../shared/theme';
 import type { ConveyorGroup, TemplateRowData } from '../conveyorGroups';
 import { TemplateRow } from './TemplateRow';
 
 interface ConveyorCardProps {
-  group: ConveyorGroup;
+  group: ConveyorGroup & { storedStatus: StoredInspectionStatus };
   onOpen: (row: TemplateRowData) => void;
 }
 
-export function ConveyorCard({ group: { conveyor, rows }, onOpen }: ConveyorCardProps) {
+export function ConveyorCard({
+  group: { conveyor, rows, storedStatus },
+  onOpen,
+}: ConveyorCardProps) {
   const { t } = useTranslation();
   return (
     <RowCard>
@@ -31,7 +35,12 @@ export function ConveyorCard({ group: { conveyor, rows }, onOpen }: ConveyorCard
         <Text variant="secondary">{conveyor.name}</Text>
       </ListRow>
       {rows.map((row) => (
-        <TemplateRow key={row.draft?.id ?? row.template.id} row={row} onPress={() => onOpen(row)} />
+        <TemplateRow
+          key={row.draft?.id ?? row.template.id}
+          row={row}
+          storedStatus={storedStatus}
+          onPress={() => onOpen(row)}
+        />
       ))}
       {rows.length === 0 && (
         <ListRow>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
 import { EmptyState } from '../../../shared/components/EmptyState';
 import { LoadState } from '../../../shared/components/LoadState';
@@ -7,15 +8,19 @@ import { RefreshFailedNotice } from '../../../shared/components/notices';
 import { TabList } from '../../../shared/components/TabList';
 import { useCheckAgainAction } from '../../../shared/hooks/useCheckAgainAction';
 import { useBundleStatus } from '../../../shared/hooks/useSyncState';
+import { useSession } from '../../../shared/session/contexts';
 import { useConveyorGroups } from '../hooks/useConveyorGroups';
 import { useOpenTemplate } from '../hooks/useOpenTemplate';
 import { ConveyorCard } from './ConveyorCard';
 
 export function ConveyorList({ siteId, header }: { siteId: string; header: ReactNode }) {
   const { t } = useTranslation();
+  const { inspectionStatusSync } = useSession();
   const { data: groups, error, refetch } = useConveyorGroups(siteId);
   const bundleStatus = useBundleStatus(siteId);
   const bundleError = bundleStatus?.phase === 'failed' ? bundleStatus.error : null;
+  const statusRefresh = useStore(inspectionStatusSync.statuses, (statuses) => statuses[siteId]);
+  const statusError = statusRefresh?.phase === 'failed' ? statusRefresh.error : null;
   const checkAgain = useCheckAgainAction();
   const openRow = useOpenTemplate();
 
@@ -29,7 +34,9 @@ export function ConveyorList({ siteId, header }: { siteId: string; header: React
       header={
         <>
           {header}
-          {groups && <RefreshFailedNotice error={bundleError} onRetry={checkAgain.onPress} />}
+          {groups && (
+            <RefreshFailedNotice error={bundleError ?? statusError} onRetry={checkAgain.onPress} />
+          )}
         </>
       }
       placeholder={

@@ -9,9 +9,13 @@ import type { IconName } from '../../../shared/components/Icon';
 import { CriticalNotice } from '../../../shared/components/notices';
 import { Stack } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import type { DraftAnswer } from '../../../shared/database/schema';
+import type { DraftAnswer, InspectionRow } from '../../../shared/database/schema';
 import { PhotoField } from '../../../shared/photos/PhotoField';
+import { findChoice, isFinding } from '../../../shared/rules/answers';
 import { joinParts } from '../../../shared/utils/text';
+import type { KnownFinding } from '../openFindings';
+import { OpenFindingsNotice } from './OpenFindingsNotice';
+import { StationField } from './StationField';
 
 const CHOICE_ICONS: Record<Outcome, IconName> = {
   ok: 'check-circle-outline',
@@ -20,16 +24,17 @@ const CHOICE_ICONS: Record<Outcome, IconName> = {
 };
 
 interface QuestionFormProps {
-  inspectionId: string;
+  draft: Pick<InspectionRow, 'id' | 'siteId' | 'conveyor'>;
   question: Question;
   answer: DraftAnswer;
+  openFindings: KnownFinding[];
   otherComments: string[];
   showsCriticalNotice: boolean;
   onChange: (change: Partial<DraftAnswer>) => void;
 }
 
 export function QuestionForm(props: QuestionFormProps) {
-  const { question, answer, onChange } = props;
+  const { draft, question, answer, openFindings, onChange } = props;
   const { t } = useTranslation();
   const requirement = t(`inspections.step.${question.required ? 'required' : 'optional'}`);
   return (
@@ -40,6 +45,9 @@ export function QuestionForm(props: QuestionFormProps) {
           {question.text}
         </Text>
       </Stack>
+      {openFindings.length > 0 && (
+        <OpenFindingsNotice findings={openFindings} siteId={draft.siteId} />
+      )}
       <View role="radiogroup" aria-label={question.text}>
         <Stack>
           {question.choices.map(({ id, label, outcome }) => (
@@ -56,12 +64,19 @@ export function QuestionForm(props: QuestionFormProps) {
         </Stack>
       </View>
       {props.showsCriticalNotice && <CriticalNotice />}
+      {isFinding(findChoice(question, answer)) && (
+        <StationField
+          conveyor={draft.conveyor}
+          station={answer.station ?? null}
+          onChange={(station) => onChange({ station })}
+        />
+      )}
       <CommentInput
         value={answer.comment}
         recentTexts={props.otherComments}
         onChangeText={(comment) => onChange({ comment })}
       />
-      {question.allowPhoto && <PhotoField recordId={props.inspectionId} fieldKey={question.id} />}
+      {question.allowPhoto && <PhotoField recordId={draft.id} fieldKey={question.id} />}
       {!question.required && answer.choiceId !== null && (
         <Button
           variant="plain"

@@ -1,31 +1,51 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import { ListRow } from '../../../shared/components/ListRow';
 import { Pill } from '../../../shared/components/Pill';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { Text } from '../../../shared/components/Text';
+import type { StoredInspectionStatus } from '../../../shared/database/repositories/inspectionStatusRepository';
 import type { InspectionRow } from '../../../shared/database/schema';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useSiteTimezone } from '../../../shared/hooks/useSites';
 import { countOutcomes } from '../../../shared/rules/answers';
+import { spacing } from '../../../shared/theme';
 import { formatDay } from '../../../shared/utils/dates';
 import type { TemplateRowData } from '../conveyorGroups';
 import { getAbandonedDayCount } from '../drafts';
+import { type DueState, getDueInfo } from '../dueDates';
+import { describeDueInfo } from '../dueText';
+import { DuePill } from './DuePill';
 
-export function TemplateRow({ row, onPress }: { row: TemplateRowData; onPress: () => void }) {
-  const { t } = useTranslation();
-  if (row.draft) return <DraftRow draft={row.draft} onPress={onPress} />;
+interface TemplateRowProps {
+  row: TemplateRowData;
+  storedStatus: StoredInspectionStatus;
+  onPress: () => void;
+}
+
+export function TemplateRow({ row: { template, draft }, storedStatus, onPress }: TemplateRowProps) {
+  const timezone = useSiteTimezone(template.siteId);
+  const dueInfo = getDueInfo(storedStatus, template.id, timezone, useNow());
+  const dueState = dueInfo.schedule?.state;
+  if (draft) return <DraftRow draft={draft} dueState={dueState} onPress={onPress} />;
   return (
-    <ListRow onPress={onPress}>
-      <Text variant="row">{row.template.name}</Text>
+    <ListRow onPress={onPress} trailing={dueState && <DuePill state={dueState} />}>
+      <Text variant="row">{template.name}</Text>
       <Text variant="secondary">
-        {t('inspections.questionCount', { count: row.template.questions.length })}
+        {describeDueInfo(dueInfo, template.questions.length, timezone)}
       </Text>
     </ListRow>
   );
 }
 
-function DraftRow({ draft, onPress }: { draft: InspectionRow; onPress: () => void }) {
+interface DraftRowProps {
+  draft: InspectionRow;
+  dueState: DueState | undefined;
+  onPress: () => void;
+}
+
+function DraftRow({ draft, dueState, onPress }: DraftRowProps) {
   const { t } = useTranslation();
   const now = useNow();
   const timezone = useSiteTimezone(draft.siteId);
@@ -57,6 +77,13 @@ function DraftRow({ draft, onPress }: { draft: InspectionRow; onPress: () => voi
           day: formatDay(draft.startedAt, timezone, now),
         })}
       </Text>
+      {dueState && dueState !== 'done' && (
+        <View style={styles.duePill}>
+          <DuePill state={dueState} />
+        </View>
+      )}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ duePill: { alignItems: 'flex-start', marginTop: spacing.xs } });

@@ -3,6 +3,10 @@ import {
   listConveyors,
   listTemplates,
 } from '../../../shared/database/repositories/bundleRepository';
+import {
+  INSPECTION_STATUS_TABLES,
+  readInspectionStatus,
+} from '../../../shared/database/repositories/inspectionStatusRepository';
 import { inspections, photos, siteBundles } from '../../../shared/database/schema';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useCurrentUser } from '../../../shared/session/contexts';
@@ -14,7 +18,7 @@ export function useConveyorGroups(siteId: string) {
   const { siteIds } = useCurrentUser();
   return useLocalQuery({
     key: ['conveyorGroups', siteId, siteIds],
-    tables: [siteBundles, inspections, photos],
+    tables: [siteBundles, inspections, photos, ...INSPECTION_STATUS_TABLES],
     read: async (queries) => {
       if ((await getBundleRevision(queries, siteId)) === null) return null;
       // A draft from a site that the user has lost has no list of its own, so every list shows it.
@@ -22,7 +26,12 @@ export function useConveyorGroups(siteId: string) {
         (draft) => draft.siteId === siteId || !siteIds.includes(draft.siteId),
       );
       const conveyors = await listConveyors(queries, siteId);
-      return groupByConveyor(conveyors, await listTemplates(queries, siteId), drafts);
+      const templates = await listTemplates(queries, siteId);
+      const storedStatus = await readInspectionStatus(queries, siteId);
+      return groupByConveyor(conveyors, templates, drafts).map((group) => ({
+        ...group,
+        storedStatus,
+      }));
     },
   });
 }

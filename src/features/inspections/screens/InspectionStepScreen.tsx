@@ -16,6 +16,7 @@ import { DraftPlaceholder } from '../components/DraftPlaceholder';
 import { QuestionForm } from '../components/QuestionForm';
 import { StepHeader } from '../components/StepHeader';
 import { BLANK_ANSWER, useDraftEditor } from '../hooks/useDraftEditor';
+import { useOpenFindings } from '../hooks/useOpenFindings';
 
 type StepScreenProps = ScreenProps<'InspectionStep'>;
 
@@ -57,6 +58,7 @@ function InspectionStep({ draft, route, navigation }: StepScreenProps & { draft:
   const question = questions[questionIndex];
   if (!question) throw new RangeError(`questionIndex ${questionIndex} is outside the template`);
   const answer = answers[question.id] ?? BLANK_ANSWER;
+  const openFindings = useOpenFindings(draft.template, question);
 
   return (
     <Screen
@@ -95,7 +97,8 @@ function InspectionStep({ draft, route, navigation }: StepScreenProps & { draft:
       }
     >
       <QuestionForm
-        inspectionId={draft.id}
+        draft={draft}
+        openFindings={openFindings}
         question={question}
         answer={answer}
         otherComments={questions

@@ -1,6 +1,7 @@
 export * from './bundle';
 export * from './idlers';
 export * from './inspections';
+export * from './inspectionStatus';
 export * from './keyValues';
 export * from './photos';
 export * from './rollerLogs';

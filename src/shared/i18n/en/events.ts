@@ -51,9 +51,18 @@ export const events = {
     leavesRollerFaulty:
       'Closing this event alone leaves the roller faulty. To resolve the fault, log a replacement or clear it on the roller.',
     openRoller: 'Open roller',
-    closed: 'Event closed',
+    submit_one: 'Close event',
+    submit_other: 'Close {{count}} events',
+    closed_one: 'Event closed',
+    closed_other: '{{count}} events closed',
     alreadyClosed: '{{name}} has already closed this event: “{{note}}”',
     discardTitle: 'Discard your note?',
+  },
+  repeats: {
+    label: 'Repeats',
+    count_one: '{{count}} repeat',
+    count_other: '{{count}} repeats',
+    closeLabel: 'Also close these repeats',
   },
   share: {
     action: 'Share',

@@ -11,6 +11,31 @@ export const inspections = {
   resume: 'Resume',
   missingTitle: 'This draft is no longer here',
   missingMessage: 'It has been submitted or discarded.',
+  days: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow', ago: '{{count}} days ago' },
+  due: {
+    states: { done: 'Done', due: 'Due', overdue: 'Overdue' },
+    lastDone: 'Last done {{day}}',
+    lastDoneClause: 'last done {{day}}',
+    neverDone: 'Not done yet',
+    dates: {
+      done: 'Next due {{day}}',
+      due: 'Due by {{day}}',
+      today: 'Due today',
+      overdue: 'Was due {{day}}',
+    },
+  },
+  openFindings: {
+    open: 'Reported {{day}}, still open',
+    pending: 'You reported this {{day}}',
+    reportCount: '{{count}} reports',
+    showMore: 'Show {{count}} more',
+  },
+  station: {
+    label: 'Station',
+    placeholder: 'Add a station',
+    remove: 'Remove station',
+    answer: 'Station {{station}}',
+  },
   step: {
     required: 'Required',
     optional: 'Optional',
