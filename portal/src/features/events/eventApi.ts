@@ -43,6 +43,13 @@ export function getDeliveriesQuery(eventId: string) {
   });
 }
 
+export function getRepeatsQuery(eventId: string) {
+  return queryOptions({
+    queryKey: ['eventRepeats', eventId],
+    queryFn: () => readBody(api.GET('/events/{event_id}/repeats', identifyEvent(eventId))),
+  });
+}
+
 export function acknowledgeEvent(eventId: string) {
   return readBody(api.POST('/events/{event_id}/acknowledge', identifyEvent(eventId)));
 }

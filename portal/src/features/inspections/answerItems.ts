@@ -2,7 +2,7 @@ import type { Schemas } from '../../shared/api/types';
 
 export interface AnswerItem {
   question: Schemas['Question'];
-  answer?: Schemas['Answer'];
+  answer?: Schemas['AnswerDetail'];
   /** Undefined for an optional question that was skipped. */
   choice?: Schemas['Choice'];
   event?: Schemas['InspectionEvent'];

@@ -67,3 +67,8 @@ export function copyTemplate(templateId: string, conveyorIds: string[]) {
   const options = { ...identifyTemplate(templateId), body: { conveyorIds } };
   return readBody(api.POST('/templates/{template_id}/copies', options));
 }
+
+export function setTemplateInterval(templateId: string, intervalDays: number | null) {
+  const options = { ...identifyTemplate(templateId), body: { intervalDays } };
+  return readBody(api.PUT('/templates/{template_id}/interval', options));
+}

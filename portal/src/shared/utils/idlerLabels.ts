@@ -50,3 +50,8 @@ export const REASON_LABELS: Record<Schemas['ReplacementReason'], string> = {
 export function formatRollerSize(size: { diameterMm: number; lengthMm: number }): string {
   return `Ø${size.diameterMm} × ${formatNumber(size.lengthMm)} mm`;
 }
+
+/** "C-0012 · Carry · 14.4 m". A carry and a return station may share a code. */
+export function describeStation({ code, position, chainage }: Schemas['EventStation']): string {
+  return `${code} · ${POSITION_LABELS[position]} · ${formatChainage(chainage)}`;
+}

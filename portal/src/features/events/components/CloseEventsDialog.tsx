@@ -1,11 +1,13 @@
 import { Textarea } from '@mantine/core';
 import { isNotEmpty, useForm } from '@mantine/form';
+import { useState } from 'react';
 
 import type { Schemas, SiteEvent } from '../../../shared/api/types';
 import { FormDialog, Notice } from '../../../shared/components';
 import { formatCount, formatNumber } from '../../../shared/utils/text';
 import { showSuccess } from '../../../shared/utils/toasts';
 import { closeEvents } from '../eventApi';
+import { RepeatCheckboxes } from './RepeatCheckboxes';
 
 const MAX_NOTE_LENGTH = 1000;
 
@@ -15,14 +17,26 @@ function describeResult({ closedCount, alreadyClosedCount }: Schemas['EventBulkC
   return `${summary}. Someone else had already closed ${alreadyClosedCount}, and their note stands.`;
 }
 
-export function CloseEventsDialog(props: { events: SiteEvent[]; onClose: () => void }) {
-  const { events, onClose } = props;
+interface Props {
+  events: SiteEvent[];
+  /** Offered for closing with the same note. One that arrives later starts unticked. */
+  repeats?: Schemas['EventRepeat'][];
+  onClose: () => void;
+}
+
+export function CloseEventsDialog({ events, repeats = [], onClose }: Props) {
+  const [repeatIds, setRepeatIds] = useState(() =>
+    repeats.filter(({ isSameFinding }) => isSameFinding).map(({ event }) => event.id),
+  );
   const form = useForm({
     initialValues: { note: '' },
     validate: { note: isNotEmpty('Write a short note first.') },
   });
-  const title = events.length === 1 ? 'Close event' : `Close ${events.length} events`;
-  const eventIds = events.map(({ id }) => id);
+  const selectedRepeats = repeats
+    .map(({ event }) => event)
+    .filter(({ id }) => repeatIds.includes(id));
+  const eventIds = [...events, ...selectedRepeats].map(({ id }) => id);
+  const title = eventIds.length === 1 ? 'Close event' : `Close ${eventIds.length} events`;
   return (
     <FormDialog
       title={title}
@@ -43,6 +57,9 @@ export function CloseEventsDialog(props: { events: SiteEvent[]; onClose: () => v
         data-autofocus
         {...form.getInputProps('note')}
       />
+      {repeats.length > 0 && (
+        <RepeatCheckboxes repeats={repeats} selectedIds={repeatIds} onChange={setRepeatIds} />
+      )}
       {events.some(({ fault }) => fault?.isOpen) && (
         <Notice tone="corrective">
           Closing a fault’s event leaves its roller faulty. It stays so until the roller is replaced

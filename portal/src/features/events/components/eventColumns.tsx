@@ -12,11 +12,13 @@ import {
 import { formatChainage } from '../../../shared/utils/idlerLabels';
 import { formatCount } from '../../../shared/utils/text';
 
-function describeOrigin({ station, inspection, loggedByName, photoIds }: SiteEvent): string {
+function describeOrigin(event: SiteEvent): string {
+  const { station, inspection, loggedByName, photoIds, repeatCount } = event;
   return [
     station ? `${station.code} at ${formatChainage(station.chainage)}` : inspection?.templateName,
     loggedByName,
     photoIds.length > 0 && formatCount(photoIds.length, 'photo'),
+    repeatCount > 0 && formatCount(repeatCount, 'repeat'),
   ]
     .filter(Boolean)
     .join(' · ');

@@ -20,8 +20,9 @@ import { CloseEventsDialog } from '../components/CloseEventsDialog';
 import { EventDeliveries } from '../components/EventDeliveries';
 import { EventFacts } from '../components/EventFacts';
 import { EventFinding } from '../components/EventFinding';
+import { EventRepeats } from '../components/EventRepeats';
 import { EventTimeline } from '../components/EventTimeline';
-import { acknowledgeEvent, getEventQuery } from '../eventApi';
+import { acknowledgeEvent, getEventQuery, getRepeatsQuery } from '../eventApi';
 
 export function EventPage() {
   const query = useQuery(getEventQuery(useParams().eventId!));
@@ -53,6 +54,7 @@ export function EventPage() {
             }
           >
             <EventFinding event={event} />
+            {event.inspection && <EventRepeats eventId={event.id} />}
             {event.priority === 'critical' && <EventDeliveries event={event} />}
           </CardColumns>
         )}
@@ -63,6 +65,7 @@ export function EventPage() {
 
 function EventActions({ event }: { event: SiteEvent }) {
   const [isClosing, closeDialog] = useDisclosure();
+  const { data: repeats } = useQuery(getRepeatsQuery(event.id));
   const acknowledge = useAction({
     run: () => acknowledgeEvent(event.id),
     successMessage: 'Event acknowledged',
@@ -88,7 +91,9 @@ function EventActions({ event }: { event: SiteEvent }) {
           Acknowledge
         </Button>
       )}
-      {isClosing && <CloseEventsDialog events={[event]} onClose={closeDialog.close} />}
+      {isClosing && (
+        <CloseEventsDialog events={[event]} repeats={repeats?.items} onClose={closeDialog.close} />
+      )}
     </>
   );
 }

@@ -10,6 +10,7 @@ import {
   OUTCOMES,
   PhotoGallery,
 } from '../../../shared/components';
+import { describeStation } from '../../../shared/utils/idlerLabels';
 import type { AnswerItem } from '../answerItems';
 import classes from './AnswerList.module.css';
 
@@ -34,6 +35,7 @@ export function AnswerList({ items, showsEvents }: Props) {
               {question.order}. {question.text}
             </Text>
             <Text fw={600}>{choice?.label ?? 'Not answered (optional)'}</Text>
+            {answer?.station && <Text size="sm">Station {describeStation(answer.station)}</Text>}
           </div>
           <Group gap={8} justify="end">
             {choice && <OutcomePill outcome={choice.outcome} />}

@@ -4,6 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { Card, EmptyState, LivePill, Page } from '../../../shared/components';
 import { CardGrid, DashboardState } from '../../../shared/dashboards';
 import { useSite } from '../../../shared/session/workspace';
+import { ScheduleCard } from '../../schedules';
 import { ConveyorFaultsCard } from '../components/ConveyorFaultsCard';
 import { EventAgesCard } from '../components/EventAgesCard';
 import { OverviewTiles } from '../components/OverviewTiles';
@@ -20,6 +21,7 @@ export function OverviewPage() {
           overview.hasRecords ? (
             <>
               <OverviewTiles {...overview} />
+              <ScheduleCard />
               <CardGrid>
                 <EventAgesCard {...overview} />
                 <ConveyorFaultsCard {...overview} />
@@ -28,14 +30,17 @@ export function OverviewPage() {
               </CardGrid>
             </>
           ) : (
-            <Card>
-              <EmptyState
-                icon={mdiViewDashboardOutline}
-                tone="neutral"
-                title="No records from this site yet"
-                message="Events, alerts and faults appear here once a technician uploads the first inspection or idler log."
-              />
-            </Card>
+            <>
+              <Card>
+                <EmptyState
+                  icon={mdiViewDashboardOutline}
+                  tone="neutral"
+                  title="No records from this site yet"
+                  message="Events, alerts and faults appear here once a technician uploads the first inspection or idler log."
+                />
+              </Card>
+              <ScheduleCard />
+            </>
           )
         }
       </DashboardState>

@@ -1,6 +1,7 @@
 import { Group } from '@mantine/core';
 
 import { type Column, TimeCell, TitleCell } from '../../../shared/components';
+import { formatInterval } from '../../../shared/utils/intervals';
 import { formatCount } from '../../../shared/utils/text';
 import type { TemplateSummary } from '../templateApi';
 import { TemplateStatusPills } from './TemplateStatusPills';
@@ -27,6 +28,12 @@ export const TEMPLATE_COLUMNS: Column<TemplateSummary, keyof typeof TEMPLATE_SOR
     label: 'Conveyor',
     sortKey: 'conveyor',
     render: (row) => <TitleCell title={row.conveyorCode} subtitle={row.conveyorName} />,
+  },
+  {
+    label: 'Interval',
+    isCompact: true,
+    isSecondary: true,
+    render: ({ intervalDays }) => (intervalDays ? formatInterval(intervalDays) : 'None'),
   },
   {
     label: 'Status',

@@ -19,6 +19,7 @@ import { useRecordSite } from '../../../shared/session/workspace';
 import { formatConveyor } from '../../../shared/utils/text';
 import { Builder } from '../components/Builder';
 import { CopyTemplateDialog } from '../components/CopyTemplateDialog';
+import { IntervalButton } from '../components/IntervalButton';
 import { TemplateStatusPills } from '../components/TemplateStatusPills';
 import { VersionList } from '../components/VersionList';
 import { useTemplateActions } from '../hooks/useTemplateActions';
@@ -88,7 +89,12 @@ function LoadedTemplatePage({ template }: { template: Template }) {
       description={formatConveyor(template.conveyorCode, template.conveyorName)}
       parent={PARENT}
       badges={<TemplateStatusPills template={template} />}
-      actions={<ActionMenu subject="this template" actions={actions} variant="default" size={44} />}
+      actions={
+        <>
+          <IntervalButton template={template} />
+          <ActionMenu subject="this template" actions={actions} variant="default" size={44} />
+        </>
+      }
     >
       {template.retiredAt && (
         <Notice tone="corrective">

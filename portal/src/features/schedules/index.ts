@@ -1,0 +1,1 @@
+export { ScheduleCard } from './components/ScheduleCard';
