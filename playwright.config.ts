@@ -30,6 +30,7 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
     { name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000 },
+    { name: 'bench', testDir: 'test/bench', timeout: 1_200_000 },
   ],
   use: {
     viewport: { width: 390, height: 844 },

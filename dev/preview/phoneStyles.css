@@ -8,3 +8,9 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* A phone draws no ring around a focused input. The app marks focus on the field's border. */
+input,
+textarea {
+  outline: none;
+}

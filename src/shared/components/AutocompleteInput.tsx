@@ -109,8 +109,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.lg,
     color: colors.text,
     textAlignVertical: 'top',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
   },
   suggestion: {
     minHeight: touchTarget.minimum,

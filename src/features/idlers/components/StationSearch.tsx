@@ -107,6 +107,5 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: touchTarget.minimum,
     color: colors.text,
-    outlineWidth: 0,
   },
 });
