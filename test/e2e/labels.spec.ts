@@ -34,6 +34,13 @@ test('another site’s label is explained', async ({ phone, site }) => {
   await expect(phone.getText('This label is from another site')).toBeVisible();
 });
 
+test('a station’s page downloads its label alone', async ({ portal, site }) => {
+  await portal.openAs(site.users.planner, '/register');
+  await portal.follow('C-0002');
+  const links = decodeLabels((await portal.download('QR label')).content);
+  expect(links).toEqual([await getLabelLink(site, 'C-0002')]);
+});
+
 test('the portal explains an unknown station code', async ({ portal, site }) => {
   await portal.openAs(site.users.planner, '/labels');
   await portal.fill({ 'From station': 'X-1' });

@@ -19,6 +19,7 @@ import { useDialog } from '../../../shared/hooks/useDialog';
 import { useRecordSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { formatRollerSize, SLOT_LABELS } from '../../../shared/utils/idlerLabels';
+import { StationLabelButton } from '../../labels';
 import { RollerActions } from '../components/rollers/RollerActions';
 import { listEmptySlots, RollerDialog } from '../components/rollers/RollerDialog';
 import { RollerSetDiagram } from '../components/RollerSetDiagram';
@@ -63,7 +64,14 @@ export function StationPage() {
       description={station && describeLocation(station)}
       parent={REGISTER_LINK}
       badges={station && <ArchivePill archivedAt={station.archivedAt} />}
-      actions={station && isAdmin && <StationActions station={station} onEdit={editing.open} />}
+      actions={
+        station && (
+          <>
+            <StationLabelButton station={station} />
+            {isAdmin && <StationActions station={station} onEdit={editing.open} />}
+          </>
+        )
+      }
     >
       <QueryState query={query} isPage>
         {(station) => <StationRollers station={station} />}
