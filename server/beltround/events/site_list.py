@@ -5,7 +5,7 @@ from enum import StrEnum, auto
 from typing import Annotated, Any
 
 from fastapi import Query
-from sqlalchemy import Select, case, select
+from sqlalchemy import ColumnElement, Select, case, or_, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.models import UserModel
@@ -51,19 +51,29 @@ _LEADING_KEYS = {
     EventSort.TITLE: [sorting.build_text_key(EventModel.title)],
     EventSort.CONVEYOR: [sorting.build_text_key(ConveyorModel.code)],
 }
-_SEARCH_COLUMNS = [
+_TEXT_COLUMNS = [
     EventModel.title,
     EventModel.question_text,
     EventModel.comment,
     EventModel.closed_note,
-    ConveyorModel.code,
-    ConveyorModel.name,
-    select(UserModel.name).where(UserModel.id == EventModel.logged_by_id).scalar_subquery(),
-    select(IdlerStationModel.code)
-    .where(IdlerStationModel.id == EventModel.station_id)
-    .correlate(EventModel)
-    .scalar_subquery(),
 ]
+
+
+def _match_word(word: str, site_id: int) -> ColumnElement[bool]:
+    """Search the names once in their own tables, instead of looking them up for every event."""
+    conveyor_ids = select(ConveyorModel.id).where(
+        build_search_filter(word, [ConveyorModel.code, ConveyorModel.name])
+    )
+    user_ids = select(UserModel.id).where(build_search_filter(word, [UserModel.name]))
+    station_ids = select(IdlerStationModel.id).where(
+        IdlerStationModel.site_id == site_id, build_search_filter(word, [IdlerStationModel.code])
+    )
+    return or_(
+        EventModel.conveyor_id.in_(conveyor_ids.correlate(None)),
+        EventModel.logged_by_id.in_(user_ids.correlate(None)),
+        EventModel.station_id.in_(station_ids.correlate(None)),
+        build_search_filter(word, _TEXT_COLUMNS),
+    )
 
 
 @dataclass
@@ -86,7 +96,7 @@ class EventListQuery:
         query = query.where(
             EventModel.site_id == site.id,
             self.period.build_filter(EventModel.created_at, site.timezone),
-            build_search_filter(self.search, _SEARCH_COLUMNS),
+            *(_match_word(word, site.id) for word in self.search.split()),
         )
         if self.statuses:
             query = query.where(EventModel.status.in_(set(self.statuses)))
@@ -106,8 +116,10 @@ def list_site_events(
     id_rows, next_cursor = order.fetch_page(session, id_query, page)
     query = select_events().where(EventModel.id.in_(row.id for row in id_rows))
     query = query.add_columns(build_repeat_count())
+    # A search with few matches has just read every event, and counting would do so again.
+    is_only_page = page.cursor is None and next_cursor is None
     return SiteEventPage(
         items=[build_event(row) for row in session.execute(order.sort_query(query))],
         next_cursor=next_cursor,
-        total_count=sorting.count_rows(session, id_query),
+        total_count=len(id_rows) if is_only_page else sorting.count_rows(session, id_query),
     )
