@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import type { CurrentUser } from '../../src/shared/api/types';
 import { listRecordPhotos } from '../../src/shared/database/repositories/photoRepository';

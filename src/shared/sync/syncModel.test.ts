@@ -1,6 +1,6 @@
 // Random schedules of capture, kills and faults. SYNC_SCHEDULE_COUNT and SYNC_SEED widen the search.
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { scheduleArbitrary, ScheduleRunner, USERS } from '../../../test/helpers/syncSchedules';
 
