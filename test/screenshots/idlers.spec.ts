@@ -13,6 +13,8 @@ import type { Phone } from '../e2e/support/Phone';
 import { createTestSite } from '../e2e/support/server';
 import { defineTour } from './capture';
 
+const SETTLE_MS = 300;
+
 async function openBySearch(phone: Phone, code: string) {
   await searchStation(phone, code);
   await phone.page.getByRole('menuitem', { name: code }).click();
@@ -25,7 +27,19 @@ function scrollTo(phone: Phone, text: string | RegExp) {
     .evaluate((element) => element.scrollIntoView());
 }
 
-defineTour('demo idlers', async ({ phone, fontScale, capture }) => {
+/** Each capture waits until nothing is loading and no toast covers the screen. */
+const defineIdlerTour: typeof defineTour = (title, tour) =>
+  defineTour(title, ({ capture, ...context }) => {
+    const { page } = context.phone;
+    async function captureSettled(name: string) {
+      await page.waitForTimeout(SETTLE_MS);
+      await expect(page.getByRole('progressbar').or(page.getByRole('status'))).toHaveCount(0);
+      await capture(name);
+    }
+    return tour({ ...context, capture: captureSettled });
+  });
+
+defineIdlerTour('demo idlers', async ({ phone, fontScale, capture }) => {
   await phone.launchAs(getDemoAccount('planner'), { fontScale });
   await phone.openTab('Idlers');
   await phone.tap(/^Conveyor CV-101/);
@@ -33,8 +47,10 @@ defineTour('demo idlers', async ({ phone, fontScale, capture }) => {
   await phone.page.getByRole('menuitem', { name: 'CV-204' }).click();
   await capture('idlers');
   await phone.choose(/^Faulty/);
+  await expect(phone.getButton(/^C-0486/)).toBeAttached();
   await capture('idlers-faulty');
   await phone.choose('All');
+  await expect(phone.getButton(/^I-0001/)).toBeAttached();
   await tapBeltStrip(phone, 0.358);
   await expect(phone.getButton(/^C-0932/)).toBeInViewport();
   await capture('idlers-jump');
@@ -78,7 +94,7 @@ defineTour('demo idlers', async ({ phone, fontScale, capture }) => {
   await capture('idlers-empty');
 });
 
-defineTour('idlers states', async ({ phone, fontScale, capture }) => {
+defineIdlerTour('idlers states', async ({ phone, fontScale, capture }) => {
   const site = await createTestSite();
   const bundleUrl = `${API_URL}/sites/*/bundle*`;
   await phone.page.route(bundleUrl, (route) => route.abort());
@@ -105,10 +121,12 @@ defineTour('idlers states', async ({ phone, fontScale, capture }) => {
   await phone.choose('Bearing failure');
   await phone.choose('Critical');
   await phone.addPhoto(await phone.createPhoto());
+  await expect(phone.getButton('View photo 1 of 1')).toBeVisible();
   await capture('log-fault-critical');
   await phone.tap('Go back');
   await phone.tap('Go back');
-  await scrollTo(phone, 'Site');
+  await expect(phone.getButton(/^C-0004/)).toBeInViewport();
+  await scrollTo(phone, /not saved yet/);
   await capture('idlers-draft');
   await phone.tap(/Resume/);
   await phone.tap('Save fault');
@@ -138,7 +156,7 @@ defineTour('idlers states', async ({ phone, fontScale, capture }) => {
   await capture('roller-vee');
 });
 
-defineTour('idlers refusals', async ({ phone, fontScale, capture }) => {
+defineIdlerTour('idlers refusals', async ({ phone, fontScale, capture }) => {
   const site = await createTestSite();
   const replacement = {
     reason: 'worn',

@@ -27,6 +27,8 @@ from dev.idler_register import NewRoller, NewStation, add_stations
 
 # These go through the same code as a phone's logs. The rest are inserted in bulk, for speed.
 REPORTED_FAULT_SHARE = 0.02
+# Of the stations. Their old records are lost, so all of their rollers start without a date.
+UNDATED_STATION_SHARE = 0.12
 FAULT_LEAD_TIME = timedelta(hours=20)
 FAULT_TYPE_WEIGHTS = dict(zip(FaultType, [18, 34, 20, 22, 4, 2], strict=True))
 SEVERITY_WEIGHTS = dict(zip(FaultSeverity, [40, 55, 5], strict=True))
@@ -64,9 +66,12 @@ class IdlerHistory(RecordGenerator):
         reported_lives: list[RollerLife] = []
         for station in stations:
             is_bad_station = station.code in BAD_STATION_CODES.get(conveyor.code, ())
+            is_undated = self._random.random() < UNDATED_STATION_SHARE
             for roller in station.rollers:
                 distribution = get_life_distribution(roller.part, is_bad_station=is_bad_station)
-                lives, roller.installed_at = simulate_lives(self._random, distribution, today)
+                lives, roller.installed_at = simulate_lives(
+                    self._random, distribution, today, is_first_date_unknown=is_undated
+                )
                 if lives and (is_bad_station or self._random.random() < REPORTED_FAULT_SHARE):
                     roller.installed_at = lives[-1].installed_at
                     reported_lives.append((roller, lives.pop()))

@@ -11,7 +11,6 @@ from dev.demo.generator import HISTORY_DAYS
 from dev.idler_register import POLYMER_PART
 
 SITE_AGE_DAYS = 2400
-UNKNOWN_INSTALL_DATE_SHARE = 0.12
 PREVENTIVE_SHARE = 0.1
 # No life ends this recently, so that every open fault is on the roller now fitted.
 MIN_REPLACEMENT_AGE_DAYS = 10
@@ -42,10 +41,9 @@ def get_life_distribution(part: Specification, *, is_bad_station: bool) -> Weibu
 
 
 def simulate_lives(
-    random: Random, distribution: Weibull, today: date
+    random: Random, distribution: Weibull, today: date, *, is_first_date_unknown: bool
 ) -> tuple[list[EndedLife], date | None]:
     """Return the lives that ended within the logged history, and the current install date."""
-    is_first_date_unknown = random.random() < UNKNOWN_INSTALL_DATE_SHARE
     lives: list[EndedLife] = []
     age_days = SITE_AGE_DAYS - random.randint(0, 60)
     while True:

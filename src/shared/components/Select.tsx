@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useRef } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,12 +30,33 @@ interface SelectProps<Value extends string> {
   search?: { field: ReactElement; emptyMessage: string };
 }
 
+const OptionRow = memo(function OptionRow({
+  option,
+  isSelected,
+}: {
+  option: SelectOption<string>;
+  isSelected?: boolean;
+}) {
+  return (
+    <View accessible role="menuitem" aria-selected={isSelected} style={styles.option}>
+      {option.leading}
+      <View style={styles.optionText}>
+        <Text variant="row">{option.label}</Text>
+        {option.description !== undefined && <Text variant="secondary">{option.description}</Text>}
+      </View>
+      {isSelected && <Icon name="check" color={colors.primary} />}
+    </View>
+  );
+});
+
 export function Select<Value extends string>(props: SelectProps<Value>) {
   const { systemUi } = useDevice();
   const { width, height, fontScale } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null);
   const insets = useSafeAreaInsets();
-  const { search } = props;
+  const { options, search } = props;
+  // Copies, because Dropdown writes to its items.
+  const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const menuWidth = Math.min(
     (search ? SEARCH_MENU_WIDTH : MENU_WIDTH) * fontScale,
     width - 2 * spacing.lg,
@@ -47,7 +68,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         ref={dropdownRef}
         // A modal list: one that hangs below its trigger can run off a narrow screen.
         mode="modal"
-        data={props.options.map((option) => ({ ...option }))}
+        data={data}
         labelField="label"
         valueField="value"
         value={props.value}
@@ -87,16 +108,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
           ),
         }}
         renderItem={(option: SelectOption<Value>, isSelected) => (
-          <View accessible role="menuitem" aria-selected={isSelected} style={styles.option}>
-            {option.leading}
-            <View style={styles.optionText}>
-              <Text variant="row">{option.label}</Text>
-              {option.description !== undefined && (
-                <Text variant="secondary">{option.description}</Text>
-              )}
-            </View>
-            {isSelected && <Icon name="check" color={colors.primary} />}
-          </View>
+          <OptionRow option={option} isSelected={isSelected} />
         )}
       />
       {/* eslint-disable-next-line react-hooks/refs -- the ref is read on a tap, not during render */}

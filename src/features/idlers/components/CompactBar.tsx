@@ -19,10 +19,16 @@ export function CompactBar({ position, strip, onScrollToTop, children }: Compact
   const { t } = useTranslation();
   if (!useStore(position, (state) => state.isHeaderHidden)) return null;
   return (
-    <View style={styles.bar}>
-      <BarButton icon="arrow-collapse-up" label={t('idlers.list.toTop')} onPress={onScrollToTop} />
-      <View style={styles.strip}>{strip}</View>
-      {children}
+    <View style={styles.backdrop}>
+      <View style={styles.bar}>
+        <BarButton
+          icon="arrow-collapse-up"
+          label={t('idlers.list.toTop')}
+          onPress={onScrollToTop}
+        />
+        <View style={styles.strip}>{strip}</View>
+        {children}
+      </View>
     </View>
   );
 }
@@ -36,18 +42,24 @@ export function BarButton(props: { icon: IconName; label: string; onPress: () =>
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  backdrop: {
     position: 'absolute',
-    top: spacing.sm,
-    left: spacing.sm,
-    right: spacing.sm,
-    height: COMPACT_BAR_HEIGHT - spacing.sm,
+    top: 0,
+    left: 0,
+    right: 0,
+    height: COMPACT_BAR_HEIGHT,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.canvas,
+  },
+  bar: {
+    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
-    borderRadius: radius.sheet,
+    borderRadius: radius.card,
     backgroundColor: colors.surface,
-    boxShadow: shadows.floating,
+    boxShadow: shadows.card,
   },
   strip: { flex: 1 },
   button: {

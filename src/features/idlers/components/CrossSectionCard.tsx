@@ -71,9 +71,6 @@ function SlotColumns({ rollers, selectedSlot, onSelect }: SlotPickerProps) {
             }}
             style={styles.column}
           >
-            {roller.openFaults.length > 0 && (
-              <Icon name={icon} size={15} color={tones[tone].text} />
-            )}
             <Text
               variant={isSelected ? 'pill' : 'caption'}
               color={isSelected ? colors.text : colors.textSecondary}
@@ -81,6 +78,9 @@ function SlotColumns({ rollers, selectedSlot, onSelect }: SlotPickerProps) {
             >
               {t(`idlers.slots.${slot}`)}
             </Text>
+            {roller.openFaults.length > 0 && (
+              <Icon name={icon} size={15} color={tones[tone].text} />
+            )}
           </Touchable>
         );
       })}

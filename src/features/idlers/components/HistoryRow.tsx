@@ -73,9 +73,9 @@ export function HistoryRow({ item, siteId, onClearFault }: HistoryRowProps) {
           {detail}
         </Text>
       ))}
-      <Text variant="secondary">
+      <Text variant="caption" style={styles.origin}>
         {joinParts(
-          time,
+          log.kind !== 'replacement' && time,
           log.loggedByName,
           isSynced && item.revision !== null && t('sync.statuses.synced'),
         )}
@@ -91,5 +91,6 @@ export function HistoryRow({ item, siteId, onClearFault }: HistoryRowProps) {
 
 const styles = StyleSheet.create({
   pills: { maxWidth: '100%' },
-  photos: { marginTop: spacing.sm },
+  origin: { marginTop: 2 },
+  photos: { marginTop: spacing.sm, marginBottom: spacing.xs },
 });

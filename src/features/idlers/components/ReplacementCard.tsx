@@ -12,6 +12,7 @@ import { Text } from '../../../shared/components/Text';
 import type { LocalLog, ReplacementEntry } from '../../../shared/database/schema';
 import { useNow } from '../../../shared/hooks/useNow';
 import { useSiteTimezone } from '../../../shared/hooks/useSites';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { MAX_PART_NUMBER_LENGTH } from '../../../shared/rules/idlers';
 import { tones } from '../../../shared/theme';
 import { formatDayAndTime } from '../../../shared/utils/dates';
@@ -34,16 +35,18 @@ interface ReplacementCardProps {
 export function ReplacementCard(props: ReplacementCardProps) {
   const { t } = useTranslation('translation', { keyPrefix: 'idlers' });
   const { item } = props;
+  // With large text, the fields need the width of the card's padding.
+  const Container = useTextLayout().isStacked ? Stack : Card;
   const slot = t(`slots.${item.roller.slot}`);
   return (
     <>
       <SectionLabel label={t('replacement.rollerLabel', { slot })} />
-      <Card>
+      <Container>
         <ReasonFields {...props} />
         <PartNumberField {...props} />
         {!item.dateError && <Divider />}
         {!item.dateError && <ServiceLifePreview item={item} />}
-      </Card>
+      </Container>
     </>
   );
 }

@@ -6,6 +6,7 @@ import { ListRow } from '../../../shared/components/ListRow';
 import { Pill } from '../../../shared/components/Pill';
 import { Text } from '../../../shared/components/Text';
 import type { StationState } from '../../../shared/database/schema';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { colors, radius, spacing, tones } from '../../../shared/theme';
 import { formatChainage } from '../../../shared/utils/idlerText';
 import { joinParts } from '../../../shared/utils/text';
@@ -51,12 +52,14 @@ export function StationListRow({
 
 function StationContent({ station, onPress }: { station: StationState; onPress: () => void }) {
   const { t } = useTranslation();
+  const { isStacked } = useTextLayout();
+  const glyph = <SetGlyph rollers={station.rollers} />;
   const fault = findWorstFault(station);
   const faultySlot = fault && fault.slot !== 'single' && t(`idlers.slots.${fault.slot}`);
   const hasReplacement = station.rollers.some((roller) => roller.hasReplacement);
   const { icon, label } = describeStatus({ openFaults: [], hasReplacement });
   return (
-    <ListRow leading={<SetGlyph rollers={station.rollers} />} hasChevron={false} onPress={onPress}>
+    <ListRow leading={glyph} trailing={isStacked && glyph} hasChevron={false} onPress={onPress}>
       <SpreadRow>
         <Text variant="row">{station.code}</Text>
         {fault ? (
@@ -81,7 +84,7 @@ function StationContent({ station, onPress }: { station: StationState; onPress: 
   );
 }
 
-/** As tall as a loaded row, so that the list does not shift when its page arrives. */
+/** Has the lines of a loaded row, so that the list shifts little when its page arrives. */
 function Blank() {
   return (
     <View aria-hidden>

@@ -1,10 +1,10 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { Conveyor } from '../../../shared/api/types';
 import { Icon } from '../../../shared/components/Icon';
-import { Select } from '../../../shared/components/Select';
+import { Select, type SelectOption } from '../../../shared/components/Select';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import type { StationState } from '../../../shared/database/schema';
@@ -29,6 +29,16 @@ interface StationSearchProps {
   renderTrigger?: (open: () => void) => ReactNode;
 }
 
+function buildOption(station: StationState, hasGlyph: boolean): SelectOption<string> {
+  const fault = findWorstFault(station);
+  return {
+    value: station.id,
+    label: station.code,
+    description: joinParts(formatStationLocation(station), fault && getFaultName(fault)),
+    leading: hasGlyph && <SetGlyph rollers={station.rollers} />,
+  };
+}
+
 export function StationSearch({
   conveyor,
   onSelect,
@@ -38,13 +48,18 @@ export function StationSearch({
   const { t } = useTranslation('translation', { keyPrefix: 'idlers.search' });
   const { isStacked } = useTextLayout();
   const [input, setInput] = useState('');
-  const { data: stations = [], error, isPlaceholderData } = useStationSearch(conveyor.id, input);
+  const { data: stations, error, isPlaceholderData } = useStationSearch(conveyor.id, input);
+  // Memoised, so that a keystroke does not redraw the previous results before the new ones.
+  const options = useMemo(
+    () => (stations ?? []).map((station) => buildOption(station, !isStacked)),
+    [stations, isStacked],
+  );
   const { code } = conveyor;
   const hasSearched = input.trim() !== '' && !isPlaceholderData;
   const emptyMessage = hasSearched ? t('noMatch', { code, input }) : t('hint');
 
   function selectStation(stationId: string) {
-    const station = stations.find(({ id }) => id === stationId);
+    const station = stations?.find(({ id }) => id === stationId);
     setInput('');
     if (station) onSelect(station);
   }
@@ -73,15 +88,7 @@ export function StationSearch({
       label={t('title', { code })}
       value={null}
       search={{ field, emptyMessage: error ? describeError(error) : emptyMessage }}
-      options={stations.map((station) => {
-        const fault = findWorstFault(station);
-        return {
-          value: station.id,
-          label: station.code,
-          description: joinParts(formatStationLocation(station), fault && getFaultName(fault)),
-          leading: !isStacked && <SetGlyph rollers={station.rollers} />,
-        };
-      })}
+      options={options}
       onChange={selectStation}
       renderTrigger={(open) =>
         renderTrigger ? (

@@ -36,13 +36,17 @@ export function FieldButton({
   isInvalid,
   onPress,
 }: FieldButtonProps) {
+  const { isStacked } = useTextLayout();
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
       onPress={() => onPress()}
-      style={[fieldStyles.field, isInvalid && styles.invalid]}
+      style={[fieldStyles.field, isStacked && styles.stacked, isInvalid && styles.invalid]}
     >
-      <Text color={isPlaceholder ? colors.placeholder : colors.text} style={styles.fill}>
+      <Text
+        color={isPlaceholder ? colors.placeholder : colors.text}
+        style={!isStacked && styles.fill}
+      >
         {value}
       </Text>
       <Icon name={icon} />
@@ -72,7 +76,7 @@ export function CheckboxField({ label, description, isChecked, onChange }: Check
       }}
       style={[fieldStyles.field, isStacked && styles.stacked, isChecked && styles.checked]}
     >
-      <View style={!isStacked && styles.fill}>
+      <View style={isStacked ? styles.wide : styles.fill}>
         <Text variant="row">{label}</Text>
         <Text variant="secondary">{description}</Text>
       </View>
@@ -102,7 +106,9 @@ export const fieldStyles = StyleSheet.create({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  stacked: { flexDirection: 'column-reverse', alignItems: 'stretch' },
+  wide: { width: '100%' },
+  // With large text, the icon moves to a line of its own when the text needs the width.
+  stacked: { flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: spacing.sm },
   invalid: { borderColor: tones.critical.text },
   checked: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });

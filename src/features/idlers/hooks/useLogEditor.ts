@@ -47,7 +47,7 @@ export function useLogEditor<Form extends LogForms[LogKind]>(
       };
       await database.write((queries) => write(queries, authorship));
       navigation.goBack();
-      showToast(connection.isOnline ? message : t('idlers.drafts.savedOffline', { message }));
+      showToast(connection.isOnline ? message : t('idlers.drafts.savedOffline'));
     },
   };
 }

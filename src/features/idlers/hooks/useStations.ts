@@ -15,7 +15,7 @@ import {
 } from '../stations';
 
 const PAGE_SIZE = 50;
-const MAX_SEARCH_RESULT_COUNT = 8;
+const MAX_SEARCH_RESULT_COUNT = 6;
 
 // Every change to the register arrives in a bundle, and the queue says which logs were rejected.
 const tables = [siteBundles, rollerLogs, syncQueue];

@@ -48,8 +48,7 @@ export const events = {
     noteLabel: 'Closing note',
     notePlaceholder: 'What was done, or why no work is needed',
     noteRequired: 'Write a short note first.',
-    leavesRollerFaulty:
-      'Closing this event alone leaves the roller faulty. To resolve the fault, log a replacement or clear it on the roller.',
+    leavesRollerFaulty: 'Closing this event alone leaves the roller faulty.',
     openRoller: 'Open roller',
     submit_one: 'Close event',
     submit_other: 'Close {{count}} events',
