@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any
 
-from sqlalchemy import ColumnElement, Select, and_, select, true, union
+from sqlalchemy import ColumnElement, Select, and_, any_, func, select, true, union
 from sqlalchemy.orm import InstrumentedAttribute
 
 from beltround.idlers.models import IdlerStationModel, PartModel, RollerModel
@@ -33,13 +33,17 @@ class RowSet:
         query = self._join_parents(select(*columns).select_from(self.model))
         if self.since_revision == 0:
             return query.where(self.model.site_id == self.site_id)
-        return query.where(self.model.id.in_(self._select_changed_ids()))
+        return query.where(self._match_changed_ids(self.model.id))
 
     def _join_parents(self, query: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
         if self.parent is None:
             return query
         parent, parent_id = self.parent
         return parent._join_parents(query.join(parent.model, parent.model.id == parent_id))
+
+    def _match_changed_ids(self, id_column: InstrumentedAttribute[int]) -> ColumnElement[bool]:
+        # With IN, the planner expects many changes and scans the table; an array uses the index.
+        return id_column == any_(func.array(self._select_changed_ids().scalar_subquery()))
 
     def _select_changed_ids(self) -> Any:
         all_ids = select(self.model.id).correlate(None)
@@ -50,7 +54,7 @@ class RowSet:
             return own_changes
         parent, parent_id = self.parent
         # A union, unlike OR, lets each side use its index.
-        return union(own_changes, all_ids.where(parent_id.in_(parent._select_changed_ids())))
+        return union(own_changes, all_ids.where(parent._match_changed_ids(parent_id)))
 
     def _match_current(self) -> ColumnElement[bool]:
         is_parent_current = self.parent[0]._match_current() if self.parent else true()
