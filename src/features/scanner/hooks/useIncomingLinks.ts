@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
@@ -27,6 +27,14 @@ export function useOpenPendingLink(): void {
   useEffect(() => {
     if (link === null) return;
     usePendingLinkStore.setState({ link: null });
-    navigation.navigate('Label', { link });
+    // Closes the screens above Home. A form left open there holds its draft in memory, and a
+    // second form on the same draft would overwrite it.
+    navigation.dispatch((state) =>
+      CommonActions.reset({
+        ...state,
+        index: 1,
+        routes: [...state.routes.slice(0, 1), { name: 'Label', params: { link } }],
+      }),
+    );
   }, [link, navigation]);
 }
