@@ -66,8 +66,8 @@ export function DialogHost({ children }: PropsWithChildren) {
                 )}
               </Stack>
               <Stack>
-                {dialog.actions.map(({ value, ...action }) => (
-                  <Button key={action.label} {...action} onPress={() => dialog.close(value)} />
+                {dialog.actions.map(({ value, ...action }, index) => (
+                  <Button key={index} {...action} onPress={() => dialog.close(value)} />
                 ))}
                 <Button variant="secondary" label={dialog.cancelLabel} onPress={dismissDialog} />
               </Stack>

@@ -1,10 +1,14 @@
 import { memo, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { showDialog } from '../../store/useDialogStore';
+import { useIsVoiceOverOn } from '../hooks/useIsVoiceOverOn';
 import { useDevice } from '../session/contexts';
 import { colors, radius, shadows, spacing, touchTarget } from '../theme';
+import { joinParts } from '../utils/text';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -50,10 +54,12 @@ const OptionRow = memo(function OptionRow({
 });
 
 export function Select<Value extends string>(props: SelectProps<Value>) {
+  const { t } = useTranslation();
   const { systemUi } = useDevice();
   const { width, height, fontScale } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null);
   const insets = useSafeAreaInsets();
+  const isVoiceOverOn = useIsVoiceOverOn();
   const { options, search } = props;
   // Copies, because Dropdown writes to its items.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -61,6 +67,27 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
     (search ? SEARCH_MENU_WIDTH : MENU_WIDTH) * fontScale,
     width - 2 * spacing.lg,
   );
+
+  /** Dropdown wraps its menu in one accessible view, so VoiceOver cannot focus the options. */
+  async function selectInDialog() {
+    const value = await showDialog({
+      icon: 'format-list-bulleted',
+      tone: 'ok',
+      title: props.label,
+      actions: options.map((option) => ({
+        label: joinParts(option.label, option.description),
+        value: option.value,
+        variant: option.value === props.value ? 'primary' : 'secondary',
+      })),
+      cancelLabel: t('actions.cancel'),
+    });
+    if (value !== null) props.onChange(value);
+  }
+
+  function openMenu() {
+    if (isVoiceOverOn && !search) void selectInDialog();
+    else dropdownRef.current?.open();
+  }
 
   return (
     <View style={styles.anchor}>
@@ -85,9 +112,11 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         activeColor={colors.primaryTint}
         containerStyle={[
           styles.menu,
-          { width: menuWidth, maxHeight: height * 0.7 },
+          { left: (width - menuWidth) / 2, width: menuWidth, maxHeight: height * 0.7 },
           // At the top, clear of the keyboard, so that the field stays put as the list changes.
-          search && { marginTop: insets.top, marginBottom: 'auto' },
+          search
+            ? { top: insets.top + spacing.lg }
+            : { top: height / 2, transform: [{ translateY: '-50%' }] },
         ]}
         dropdownPosition="bottom"
         search={search !== undefined}
@@ -112,16 +141,19 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         )}
       />
       {/* eslint-disable-next-line react-hooks/refs -- the ref is read on a tap, not during render */}
-      {props.renderTrigger(() => dropdownRef.current?.open())}
+      {props.renderTrigger(openMenu)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   anchor: { maxWidth: '100%', flexShrink: 1 },
-  hidden: { position: 'absolute', top: 0, left: 0, width: 1, height: 1 },
+  // Dropdown does not open if its measured width is under 1 dp, which 1 dp can be in whole pixels.
+  hidden: { position: 'absolute', top: 0, left: 0, width: 4, height: 1 },
   noDisplay: { display: 'none' },
+  // Positioned here, because Dropdown ignores `mode` on tablets and on low-density phones.
   menu: {
+    position: 'absolute',
     borderWidth: 0,
     borderRadius: radius.card,
     overflow: 'hidden',
