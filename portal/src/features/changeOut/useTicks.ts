@@ -2,6 +2,7 @@ import { useSessionStorage } from '@mantine/hooks';
 import { useCallback } from 'react';
 
 import type { Schemas } from '../../shared/api/types';
+import { useWorkspace } from '../../shared/session/workspace';
 import type { ChangeOutItem } from './changeOutApi';
 
 /** A row as it was when it was ticked, so that a fault logged afterwards stays open. */
@@ -27,8 +28,10 @@ function isCurrent({ previousInstalledAt, resolvedFaultIds }: Tick, item: Change
 
 /** The ticks on `items`. They survive a reload, and a visit to a roller's history. */
 export function useTicks(items: ChangeOutItem[]) {
+  const { user } = useWorkspace();
   const [storedTicks, setStoredTicks] = useSessionStorage({
-    key: 'change-out-ticks',
+    // Session storage outlives a sign-out in the same tab.
+    key: `beltround.changeOutTicks.${user.id}`,
     defaultValue: NO_TICKS,
     getInitialValueInEffect: false,
   });
