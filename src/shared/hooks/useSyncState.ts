@@ -13,6 +13,10 @@ export function useQueueEntries() {
   return useLocalQuery({ key: ['queueEntries'], tables: [syncQueue], read: listQueueEntries });
 }
 
-export function useBundleStatus(siteId: string) {
-  return useStore(useSession().bundleSync.statuses, (statuses) => statuses[siteId]);
+/** Null unless the site's latest bundle refresh failed. */
+export function useBundleError(siteId: string): unknown {
+  return useStore(useSession().bundleSync.statuses, (statuses) => {
+    const status = statuses[siteId];
+    return status?.phase === 'failed' ? status.error : null;
+  });
 }

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Site } from '../../../shared/api/types';
+import { BundleLoadState } from '../../../shared/components/BundleLoadState';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { LoadState } from '../../../shared/components/LoadState';
 import { RefreshFailedNotice } from '../../../shared/components/notices';
 import { TabList } from '../../../shared/components/TabList';
 import { useCheckAgainAction } from '../../../shared/hooks/useCheckAgainAction';
 import { useLogDrafts } from '../../../shared/hooks/useLogDrafts';
-import { useBundleStatus } from '../../../shared/hooks/useSyncState';
+import { useBundleError } from '../../../shared/hooks/useSyncState';
 import { useCurrentUser } from '../../../shared/session/contexts';
 import { useSettingsStore } from '../../../store/useSettingsStore';
 import { DraftList } from '../components/DraftList';
@@ -17,10 +17,10 @@ import { useConveyorSummaries } from '../hooks/useStations';
 export function IdlersScreen({ site }: { site: Site }) {
   const { t } = useTranslation();
   const { siteIds } = useCurrentUser();
-  const { data: conveyors, error, refetch } = useConveyorSummaries(site.id);
+  const query = useConveyorSummaries(site.id);
+  const conveyors = query.data;
   const selectedId = useSettingsStore((state) => state.selectedConveyorId);
-  const bundleStatus = useBundleStatus(site.id);
-  const bundleError = bundleStatus?.phase === 'failed' ? bundleStatus.error : null;
+  const bundleError = useBundleError(site.id);
   const checkAgain = useCheckAgainAction();
   // A draft from a site that the user has lost has no list of its own, so every list shows it.
   const drafts = useLogDrafts().filter(
@@ -55,10 +55,7 @@ export function IdlersScreen({ site }: { site: Site }) {
             action={checkAgain}
           />
         ) : (
-          <LoadState
-            error={conveyors === null ? bundleError : error}
-            onRetry={conveyors === null ? checkAgain.onPress : refetch}
-          />
+          <BundleLoadState siteId={site.id} query={query} />
         )
       }
     />

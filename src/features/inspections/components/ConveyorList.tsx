@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { BundleLoadState } from '../../../shared/components/BundleLoadState';
 import { EmptyState } from '../../../shared/components/EmptyState';
-import { LoadState } from '../../../shared/components/LoadState';
 import { RefreshFailedNotice } from '../../../shared/components/notices';
 import { TabList } from '../../../shared/components/TabList';
 import { useCheckAgainAction } from '../../../shared/hooks/useCheckAgainAction';
-import { useBundleStatus } from '../../../shared/hooks/useSyncState';
+import { useBundleError } from '../../../shared/hooks/useSyncState';
 import { useSession } from '../../../shared/session/contexts';
 import { useConveyorGroups } from '../hooks/useConveyorGroups';
 import { useOpenTemplate } from '../hooks/useOpenTemplate';
@@ -16,9 +16,9 @@ import { ConveyorCard } from './ConveyorCard';
 export function ConveyorList({ siteId, header }: { siteId: string; header: ReactNode }) {
   const { t } = useTranslation();
   const { inspectionStatusSync } = useSession();
-  const { data: groups, error, refetch } = useConveyorGroups(siteId);
-  const bundleStatus = useBundleStatus(siteId);
-  const bundleError = bundleStatus?.phase === 'failed' ? bundleStatus.error : null;
+  const query = useConveyorGroups(siteId);
+  const groups = query.data;
+  const bundleError = useBundleError(siteId);
   const statusRefresh = useStore(inspectionStatusSync.statuses, (statuses) => statuses[siteId]);
   const statusError = statusRefresh?.phase === 'failed' ? statusRefresh.error : null;
   const checkAgain = useCheckAgainAction();
@@ -48,10 +48,7 @@ export function ConveyorList({ siteId, header }: { siteId: string; header: React
             action={checkAgain}
           />
         ) : (
-          <LoadState
-            error={groups === null ? bundleError : error}
-            onRetry={groups === null ? checkAgain.onPress : refetch}
-          />
+          <BundleLoadState siteId={siteId} query={query} />
         )
       }
     />
