@@ -1,4 +1,3 @@
 export { findStationDetail } from './stations';
 export { getDefaultSlot } from './status';
-export { CheckboxField, FieldButton } from './components/fields';
 export { StationSearch } from './components/StationSearch';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import type { SiteEvent } from '../../../shared/api/types';
+import { CheckboxField } from '../../../shared/components/fields';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
-import { CheckboxField } from '../../idlers';
 import type { RepeatSelection } from '../hooks/useRepeatSelection';
 import { useRepeatText } from '../hooks/useRepeatText';
 

@@ -4,6 +4,7 @@ import type { Part } from '../../../shared/api/types';
 import { AutocompleteInput } from '../../../shared/components/AutocompleteInput';
 import { Card, Divider } from '../../../shared/components/Card';
 import { CommentInput } from '../../../shared/components/CommentInput';
+import { CheckboxField, FieldButton, LabelledField } from '../../../shared/components/fields';
 import { Pill } from '../../../shared/components/Pill';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Select } from '../../../shared/components/Select';
@@ -19,7 +20,6 @@ import { formatDayAndTime } from '../../../shared/utils/dates';
 import { joinParts } from '../../../shared/utils/text';
 import type { ReplacementItem } from '../replacementPlan';
 import { describeFault } from '../status';
-import { CheckboxField, FieldButton, LabelledField } from './fields';
 import { SpreadRow } from './SpreadRow';
 
 const FREE_REASONS = ['failed', 'worn', 'preventive', 'other'] as const;

@@ -2,13 +2,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { FieldButton, LabelledField } from '../../../shared/components/fields';
 import { Text } from '../../../shared/components/Text';
 import { useDevice } from '../../../shared/session/contexts';
 import { tones } from '../../../shared/theme';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { joinParts } from '../../../shared/utils/text';
 import type { ReplacementPlan } from '../replacementPlan';
-import { FieldButton, LabelledField } from './fields';
 
 interface ReplacementDateFieldProps {
   plan: ReplacementPlan;

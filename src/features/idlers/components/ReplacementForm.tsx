@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Part } from '../../../shared/api/types';
+import { CheckboxField } from '../../../shared/components/fields';
 import type { LogDraft, ReplacementEntry } from '../../../shared/database/schema';
 import { showDialog } from '../../../store/useDialogStore';
 import { submitReplacements } from '../drafts';
@@ -12,7 +13,6 @@ import {
   listUnknownPartNumbers,
   planReplacement,
 } from '../replacementPlan';
-import { CheckboxField } from './fields';
 import { LogFormLayout } from './LogFormLayout';
 import { ReplacementCard } from './ReplacementCard';
 import { ReplacementDateField } from './ReplacementDateField';

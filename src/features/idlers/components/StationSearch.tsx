@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
 import type { Conveyor } from '../../../shared/api/types';
+import { fieldStyles } from '../../../shared/components/fields';
 import { Icon } from '../../../shared/components/Icon';
 import { Select, type SelectOption } from '../../../shared/components/Select';
 import { Text } from '../../../shared/components/Text';
@@ -16,7 +17,6 @@ import { joinParts } from '../../../shared/utils/text';
 import { useStationSearch } from '../hooks/useStations';
 import { findWorstFault, getFaultName } from '../status';
 import { BarButton } from './CompactBar';
-import { fieldStyles } from './fields';
 import { SetGlyph } from './SetDrawing';
 
 const MAX_INPUT_LENGTH = 100;

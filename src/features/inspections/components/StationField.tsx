@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Conveyor, EventStation } from '../../../shared/api/types';
 import { Button } from '../../../shared/components/Button';
+import { FieldButton } from '../../../shared/components/fields';
 import { Icon } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
 import { countStations } from '../../../shared/database/repositories/stationRepository';
@@ -11,7 +12,7 @@ import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { spacing, touchTarget } from '../../../shared/theme';
 import { describeStation } from '../../events';
-import { FieldButton, StationSearch } from '../../idlers';
+import { StationSearch } from '../../idlers';
 
 interface StationFieldProps {
   conveyor: Conveyor;

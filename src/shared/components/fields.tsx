@@ -1,13 +1,13 @@
 import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName } from '../../../shared/components/Icon';
-import { Stack } from '../../../shared/components/Stack';
-import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { useTextLayout } from '../../../shared/hooks/useTextLayout';
-import { useDevice } from '../../../shared/session/contexts';
-import { colors, radius, spacing, tones, touchTarget } from '../../../shared/theme';
+import { useTextLayout } from '../hooks/useTextLayout';
+import { useDevice } from '../session/contexts';
+import { colors, radius, spacing, tones, touchTarget } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 export function LabelledField({ label, children }: PropsWithChildren<{ label: string }>) {
   return (
