@@ -3,10 +3,10 @@ import { mdiRecordCircleOutline } from '@mdi/js';
 import { Link } from 'react-router';
 
 import { Card, EmptyState } from '../components';
-import { useWorkspace } from '../session/workspace';
+import { useIsAdmin } from '../session/workspace';
 
 export function EmptyRegister() {
-  const isAdmin = useWorkspace().user.role === 'admin';
+  const isAdmin = useIsAdmin();
   return (
     <Card>
       <EmptyState

@@ -23,6 +23,10 @@ export function useWorkspace(): Workspace {
   return workspace;
 }
 
+export function useIsAdmin(): boolean {
+  return useWorkspace().user.role === 'admin';
+}
+
 /** The selected site. The router shows a page only when there is one, unless its section opts out. */
 export function useSite(): Site {
   const { site } = useWorkspace();

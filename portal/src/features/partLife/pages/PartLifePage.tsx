@@ -10,7 +10,7 @@ import {
   getPartLivesQuery,
 } from '../../../shared/dashboards';
 import { parseText, useUrlFilters } from '../../../shared/hooks/useUrlFilters';
-import { useSite, useWorkspace } from '../../../shared/session/workspace';
+import { useIsAdmin, useSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { ObservationStartDialog } from '../components/ObservationStartDialog';
 import { PartDetail } from '../components/PartDetail';
@@ -18,7 +18,7 @@ import { PartsCard } from '../components/PartsCard';
 
 export function PartLifePage() {
   const site = useSite();
-  const isAdmin = useWorkspace().user.role === 'admin';
+  const isAdmin = useIsAdmin();
   const { filters } = useUrlFilters({ part: parseText });
   const query = useQuery(getPartLivesQuery(site.id));
   const [isEditingStart, startDialog] = useDisclosure();

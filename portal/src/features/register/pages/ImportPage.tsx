@@ -3,13 +3,12 @@ import { mdiCheckAll, mdiLockOutline } from '@mdi/js';
 import { Link } from 'react-router';
 
 import { Card, EmptyState, Page, UnsavedWorkGuard } from '../../../shared/components';
-import { useSite } from '../../../shared/session/workspace';
+import { useIsAdmin, useSite } from '../../../shared/session/workspace';
 import { FileChooser } from '../components/import/FileChooser';
 import { hasChanges, ImportCounts } from '../components/import/ImportCounts';
 import { ImportNotices } from '../components/import/ImportPreview';
 import { ImportProgress } from '../components/import/ImportProgress';
 import { ImportReview } from '../components/import/ImportReview';
-import { useIsAdmin } from '../hooks/useIsAdmin';
 import { type RegisterImport, useRegisterImport } from '../hooks/useRegisterImport';
 import { REGISTER_LINK } from '../paths';
 

@@ -9,14 +9,13 @@ import {
 } from '../../../shared/components';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { omitEmptyFilters, useUrlFilters } from '../../../shared/hooks/useUrlFilters';
-import { useSite } from '../../../shared/session/workspace';
+import { useIsAdmin, useSite } from '../../../shared/session/workspace';
 import { ConflictList } from '../components/rollers/ConflictList';
 import { AddMenu, ExportMenu, ImportButton } from '../components/stations/RegisterActions';
 import { RegisterTiles } from '../components/stations/RegisterTiles';
 import { EditStationDialog, StationActions } from '../components/stations/StationActions';
 import { STATION_COLUMNS } from '../components/stations/stationColumns';
 import { STATION_FILTERS, StationFilterBar } from '../components/stations/StationFilterBar';
-import { useIsAdmin } from '../hooks/useIsAdmin';
 import { listStations, type Station } from '../stationApi';
 
 export function RegisterPage() {

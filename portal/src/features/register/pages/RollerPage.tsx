@@ -5,7 +5,7 @@ import { useParams } from 'react-router';
 
 import { CardColumns, Icon, Notice, Page, Pill, QueryState } from '../../../shared/components';
 import { useDialog } from '../../../shared/hooks/useDialog';
-import { useRecordSite } from '../../../shared/session/workspace';
+import { useIsAdmin, useRecordSite } from '../../../shared/session/workspace';
 import { SLOT_LABELS } from '../../../shared/utils/idlerLabels';
 import { ReplacementDialog } from '../components/rollers/ReplacementDialog';
 import { RollerActions } from '../components/rollers/RollerActions';
@@ -13,7 +13,6 @@ import { RollerDialog } from '../components/rollers/RollerDialog';
 import { RollerFacts } from '../components/rollers/RollerFacts';
 import { RollerHistory } from '../components/rollers/RollerHistory';
 import { describeRollerStatus } from '../components/rollerStatus';
-import { useIsAdmin } from '../hooks/useIsAdmin';
 import { describeLocation } from '../location';
 import { REGISTER_LINK } from '../paths';
 import { getRollerQuery, type RollerDetail } from '../rollerApi';

@@ -16,7 +16,7 @@ import {
 } from '../../../shared/components';
 import { SummaryTable } from '../../../shared/dashboards';
 import { useDialog } from '../../../shared/hooks/useDialog';
-import { useRecordSite } from '../../../shared/session/workspace';
+import { useIsAdmin, useRecordSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { formatRollerSize, SLOT_LABELS } from '../../../shared/utils/idlerLabels';
 import { StationLabelButton } from '../../labels';
@@ -25,7 +25,6 @@ import { listEmptySlots, RollerDialog } from '../components/rollers/RollerDialog
 import { RollerSetDiagram } from '../components/RollerSetDiagram';
 import { describeRollerStatus } from '../components/rollerStatus';
 import { EditStationDialog, StationActions } from '../components/stations/StationActions';
-import { useIsAdmin } from '../hooks/useIsAdmin';
 import { describeLocation } from '../location';
 import { getRollerPath, REGISTER_LINK } from '../paths';
 import type { Roller } from '../rollerApi';
