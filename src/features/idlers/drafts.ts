@@ -70,7 +70,7 @@ export async function openLogDraft(
 }
 
 /** Deletes the draft and returns it. Null means that it was already saved or discarded. */
-async function takeDraft(queries: Queries, draftId: string): Promise<LogDraft | null> {
+async function popDraft(queries: Queries, draftId: string): Promise<LogDraft | null> {
   const draft = await findLogDraft(queries, draftId);
   await deleteLogDraft(queries, draftId);
   return draft;
@@ -97,7 +97,7 @@ export async function submitFault(
 ): Promise<void> {
   const { type, severity } = form;
   if (!type || !severity) throw new Error(`Fault ${draftId} lacks a type or a severity`);
-  const draft = await takeDraft(queries, draftId);
+  const draft = await popDraft(queries, draftId);
   if (draft?.kind !== 'fault') return;
   const { id, kind, rollerId, lat, lng } = draft;
   const photoIds = (await listRecordPhotos(queries, id)).map((photo) => photo.id);
@@ -113,7 +113,7 @@ export async function submitClearance(
   form: LogForms['clearance'],
   authorship: LogAuthorship,
 ): Promise<void> {
-  const draft = await takeDraft(queries, draftId);
+  const draft = await popDraft(queries, draftId);
   if (draft?.kind !== 'clearance') return;
   const { id, kind, rollerId, faultId } = draft;
   const log = { id, kind, rollerId, faultId, note: form.note.trim(), ...authorship };
@@ -128,7 +128,7 @@ export async function submitReplacements(
   { replacedAt, untickedFaultIds, items }: ReplacementPlan,
   authorship: LogAuthorship,
 ): Promise<void> {
-  const draft = await takeDraft(queries, draftId);
+  const draft = await popDraft(queries, draftId);
   if (draft?.kind !== 'replacement') return;
   for (const { roller, entry, newPartNumber, resolvedFaultIds, serviceLife } of items) {
     if (!entry.reason) throw new Error(`The replacement of roller ${roller.id} lacks a reason`);

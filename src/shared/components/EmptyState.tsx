@@ -18,7 +18,7 @@ export interface EmptyStateProps {
 export function EmptyState({ icon, tone = 'ok', title, message, action }: EmptyStateProps) {
   const { isStacked } = useTextLayout();
   return (
-    <View style={[styles.container, !isStacked && styles.roomy]}>
+    <View style={[styles.container, !isStacked && styles.padded]}>
       <IconTile icon={icon} tone={tone} size={96} isRound />
       <View style={styles.text}>
         <Text variant="subheading" role="heading" align="center">
@@ -39,7 +39,7 @@ export function EmptyState({ icon, tone = 'ok', title, message, action }: EmptyS
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  roomy: { paddingHorizontal: spacing.xl, paddingVertical: 2 * spacing.xl },
+  padded: { paddingHorizontal: spacing.xl, paddingVertical: 2 * spacing.xl },
   text: { alignSelf: 'stretch', gap: spacing.sm },
   action: { minWidth: 180, maxWidth: '100%' },
 });

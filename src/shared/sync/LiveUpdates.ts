@@ -34,7 +34,7 @@ export class LiveUpdates {
     private readonly clock: Clock,
   ) {}
 
-  /** Replaces the current socket, which may be dead after an outage or a spell in the background. */
+  /** Replaces the current socket, which may be half-open after an outage or app suspension. */
   connect(): void {
     this.disconnect();
     if (this.isStopped) return;

@@ -1,6 +1,6 @@
 const LINE_HEIGHT_RATIO = 1.35;
 
-export const fontFamilies = {
+const fontFamilies = {
   regular: 'Inter_400Regular',
   medium: 'Inter_500Medium',
   semibold: 'Inter_600SemiBold',

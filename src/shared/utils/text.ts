@@ -29,12 +29,12 @@ export function formatCoordinates({
 
 /** Those of `candidates` that contain `input`: first the ones that start with it. */
 export function matchSuggestions(candidates: string[], input: string, maxCount: number): string[] {
-  const needle = input.trim().toLowerCase();
-  if (needle === '') return [];
+  const searchText = input.trim().toLowerCase();
+  if (searchText === '') return [];
   const matches = [...new Set(candidates)].filter(
-    (candidate) => candidate !== input.trim() && candidate.toLowerCase().includes(needle),
+    (candidate) => candidate !== input.trim() && candidate.toLowerCase().includes(searchText),
   );
-  const isPrefixMatch = (candidate: string) => candidate.toLowerCase().startsWith(needle);
+  const isPrefixMatch = (candidate: string) => candidate.toLowerCase().startsWith(searchText);
   return [
     ...matches.filter(isPrefixMatch),
     ...matches.filter((match) => !isPrefixMatch(match)),

@@ -23,7 +23,8 @@ export interface SetupStep {
   isOptional?: boolean;
 }
 
-const summarise = (count: number, noun: string) => (count > 0 ? formatCount(count, noun) : null);
+const formatNonZeroCount = (count: number, noun: string) =>
+  count > 0 ? formatCount(count, noun) : null;
 
 export const SITE_STEP: SetupStep = {
   title: 'Create your site',
@@ -42,7 +43,7 @@ export const SETUP_STEPS: SetupStep[] = [
     icon: conveyorIcon,
     path: '/conveyors',
     actionLabel: 'Add conveyors',
-    getSummary: (progress) => summarise(progress.conveyorCount, 'conveyor'),
+    getSummary: (progress) => formatNonZeroCount(progress.conveyorCount, 'conveyor'),
   },
   {
     title: 'Publish a template',
@@ -50,7 +51,7 @@ export const SETUP_STEPS: SetupStep[] = [
     icon: mdiFileDocumentEditOutline,
     path: '/templates',
     actionLabel: 'Build a template',
-    getSummary: (progress) => summarise(progress.templateCount, 'template'),
+    getSummary: (progress) => formatNonZeroCount(progress.templateCount, 'template'),
   },
   {
     title: 'Map your idlers',
@@ -58,7 +59,7 @@ export const SETUP_STEPS: SetupStep[] = [
     icon: mdiRecordCircleOutline,
     path: '/register/import',
     actionLabel: 'Import a register',
-    getSummary: (progress) => summarise(progress.rollerCount, 'roller'),
+    getSummary: (progress) => formatNonZeroCount(progress.rollerCount, 'roller'),
     isOptional: true,
   },
   {
@@ -67,7 +68,7 @@ export const SETUP_STEPS: SetupStep[] = [
     icon: mdiAccountMultipleOutline,
     path: '/users',
     actionLabel: 'Invite people',
-    getSummary: (progress) => summarise(progress.technicianCount, 'technician'),
+    getSummary: (progress) => formatNonZeroCount(progress.technicianCount, 'technician'),
   },
   {
     title: 'Choose who is alerted',
@@ -75,6 +76,6 @@ export const SETUP_STEPS: SetupStep[] = [
     icon: mdiBellRingOutline,
     path: '/alert-recipients',
     actionLabel: 'Add recipients',
-    getSummary: (progress) => summarise(progress.recipientCount, 'recipient'),
+    getSummary: (progress) => formatNonZeroCount(progress.recipientCount, 'recipient'),
   },
 ];

@@ -2,7 +2,7 @@ import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 import type { InspectionStatus } from '../../api/types';
 
-/** The server's latest word on each site's due dates and open findings. */
+/** The last response with each site's due dates and open findings. */
 export const inspectionStatuses = sqliteTable('inspection_statuses', {
   siteId: text('site_id').primaryKey(),
   status: text('status', { mode: 'json' }).$type<InspectionStatus>().notNull(),

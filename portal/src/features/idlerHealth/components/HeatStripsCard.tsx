@@ -30,11 +30,11 @@ function describeSection(conveyorCode: string, section: Schemas['HeatSection']):
 
 /** A strip is one tab stop, and the arrow keys move along it. */
 function moveFocus({ key, currentTarget }: KeyboardEvent): void {
-  const neighbours: Record<string, Element | null> = {
+  const siblingsByKey: Record<string, Element | null> = {
     ArrowLeft: currentTarget.previousElementSibling,
     ArrowRight: currentTarget.nextElementSibling,
   };
-  (neighbours[key] as HTMLElement | null)?.focus();
+  (siblingsByKey[key] as HTMLElement | null)?.focus();
 }
 
 export function HeatStripsCard(props: HealthCardProps) {

@@ -21,13 +21,13 @@ const COLUMNS: Column<SiteEvent>[] = [
 ];
 
 export function UndeliveredAlertsCard({ undeliveredAlerts, undeliveredAlertCount }: Overview) {
-  const isCutShort = undeliveredAlerts.length < undeliveredAlertCount;
+  const isTruncated = undeliveredAlerts.length < undeliveredAlertCount;
   return (
     <Box id={UNDELIVERED_ALERTS_ID} tabIndex={-1} display="grid" bdrs={16}>
       <Card
         title="Undelivered alerts"
         description={
-          isCutShort &&
+          isTruncated &&
           `The newest ${undeliveredAlerts.length} of ${formatNumber(undeliveredAlertCount)}`
         }
         action={<DefinitionsButton terms={['Undelivered alerts']} />}

@@ -20,7 +20,7 @@ export function CopyTemplateDialog(props: { template: TemplateSummary; onClose: 
     initialValues: { conveyorIds: [] as string[] },
     validate: { conveyorIds: isNotEmpty('Choose at least one conveyor.') },
   });
-  const hasNamesake = (conveyorId: string) =>
+  const hasDuplicateName = (conveyorId: string) =>
     templates.some(
       (other) =>
         other.conveyorId === conveyorId && other.name === template.name && !other.retiredAt,
@@ -53,7 +53,7 @@ export function CopyTemplateDialog(props: { template: TemplateSummary; onClose: 
                     key={id}
                     value={id}
                     label={formatConveyor(code, name)}
-                    description={hasNamesake(id) && 'Already has a template of this name'}
+                    description={hasDuplicateName(id) && 'Already has a template of this name'}
                   />
                 ))}
               </Stack>

@@ -14,7 +14,7 @@ const OPTIONS = [
   ...Object.entries(FIELDS).map(([value, { label }]) => ({ value, label })),
 ];
 
-function findMistake(choices: ColumnChoice[]): string | undefined {
+function findMappingError(choices: ColumnChoice[]): string | undefined {
   for (const [field, { label, isRequired }] of Object.entries(FIELDS)) {
     const count = choices.filter((choice) => choice === field).length;
     if (count > 1) return `Only one column can be ${label}.`;
@@ -33,7 +33,7 @@ export function ColumnMatcher({ layout, description, onAnswer }: Props) {
   const [choices, setChoices] = useState(() =>
     layout.columns.map(({ field }): ColumnChoice => field ?? 'ignored'),
   );
-  const mistake = findMistake(choices);
+  const mappingError = findMappingError(choices);
 
   function setChoice(columnIndex: number, newChoice: ColumnChoice): void {
     setChoices(choices.map((choice, index) => (index === columnIndex ? newChoice : choice)));
@@ -47,9 +47,9 @@ export function ColumnMatcher({ layout, description, onAnswer }: Props) {
       action={
         <Group gap={12}>
           <Text size="sm" c="red" fw={500} role="status">
-            {mistake}
+            {mappingError}
           </Text>
-          <Button disabled={Boolean(mistake)} onClick={() => onAnswer({ columns: choices })}>
+          <Button disabled={Boolean(mappingError)} onClick={() => onAnswer({ columns: choices })}>
             Continue
           </Button>
         </Group>

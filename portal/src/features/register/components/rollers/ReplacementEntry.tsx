@@ -16,7 +16,7 @@ import { HistoryEntry } from './HistoryEntry';
 const describeInstallDate = (date: string | null) =>
   date ? `installed on ${formatCalendarDate(date)}` : 'with no install date';
 
-function askToConfirm(log: Replacement, roller: RollerDetail): void {
+function showConfirmDialog(log: Replacement, roller: RollerDetail): void {
   confirmAction({
     title: 'Confirm this replacement?',
     message: `Confirm it if the roller was really changed again. It ends the life of ${roller.partNumber}, ${describeInstallDate(roller.installedAt)}, and fits ${log.newPartNumber}.`,
@@ -26,7 +26,7 @@ function askToConfirm(log: Replacement, roller: RollerDetail): void {
   });
 }
 
-function askToVoid(log: Replacement): void {
+function showVoidDialog(log: Replacement): void {
   const effect = log.hasConflict
     ? 'The roller stays as it is.'
     : `The roller goes back to ${log.oldPartNumber}, ${describeInstallDate(log.previousInstalledAt)}, and faults that it resolved open again.`;
@@ -72,12 +72,12 @@ export function ReplacementEntry({ log, roller }: { log: Replacement; roller: Ro
       actions={
         <>
           {(isPending || log.id === roller.latestReplacementId) && (
-            <Button size="xs" variant="default" onClick={() => askToVoid(log)}>
+            <Button size="xs" variant="default" onClick={() => showVoidDialog(log)}>
               Void
             </Button>
           )}
           {isPending && (
-            <Button size="xs" onClick={() => askToConfirm(log, roller)}>
+            <Button size="xs" onClick={() => showConfirmDialog(log, roller)}>
               Confirm
             </Button>
           )}
