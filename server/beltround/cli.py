@@ -2,6 +2,7 @@
 
 import json
 import logging.config
+from datetime import UTC, datetime
 
 import typer
 import uvicorn
@@ -36,7 +37,7 @@ def migrate_database() -> None:
 def finish_restore() -> None:
     """Run after restoring a backup and migrating it, before the API starts."""
     with Database(load_settings(DatabaseSettings)).sessions.begin() as session:
-        skip_lost_numbers(session)
+        skip_lost_numbers(session, datetime.now(UTC))
 
 
 @cli.command("api")
