@@ -32,7 +32,12 @@ def check_credentials(
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext(email_digest))))
     _enforce_throttle(session, email_digest, client_address)
 
-    user = session.scalar(select(UserModel).where(UserModel.email == email, UserModel.is_active))
+    # The lock makes a concurrent password change or deactivation precede or revoke this sign-in.
+    user = session.scalar(
+        select(UserModel)
+        .where(UserModel.email == email, UserModel.is_active)
+        .with_for_update(read=True)
+    )
     if not verify_password(password, user.password_hash if user else None):
         session.add(SignInFailureModel(email_digest=email_digest, client_address=client_address))
         return None

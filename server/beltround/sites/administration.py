@@ -6,7 +6,8 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.accounts.models import SiteMembershipModel
+from beltround.accounts.models import SiteMembershipModel, UserModel
+from beltround.accounts.password_links.service import invalidate_links_for_new_site
 from beltround.core.contacts import load_countries_by_timezone
 from beltround.core.dates import get_start_of_today
 from beltround.core.errors import ApiError, ErrorCode
@@ -46,6 +47,7 @@ def create_site(session: Session, user: AuthenticatedUser, body: SiteInput) -> S
     _apply_input(site, body)
     session.add(site)
     session.flush()
+    invalidate_links_for_new_site(session, session.get_one(UserModel, user.id))
     session.add(SiteMembershipModel(user_id=user.id, site_id=site.id))
     return SiteDetail.model_validate(site)
 

@@ -4,8 +4,11 @@ import re
 import pytest
 from sqlalchemy import func, update
 
+from beltround.accounts.models import UserModel
 from beltround.accounts.password_links.models import PasswordLinkModel
+from beltround.accounts.password_links.service import set_password
 from tests.support.api import assert_problem, run_in_parallel
+from tests.support.locks import start_blocked_request
 from tests.support.oauth import get_sign_in_page, post_credentials
 from tests.support.users import NEW_PASSWORD, get_users_path, post_password
 
@@ -71,6 +74,16 @@ def test_refused_password_leaves_the_link_usable(client, create_link_url, passwo
 def test_new_password_ends_existing_sign_ins(client, technician, create_link_url):
     post_password(client, create_link_url())
     assert_problem(technician.get("/me"), 401, "unauthenticated")
+
+
+def test_old_password_fails_while_a_new_one_is_being_saved(client, database, user):
+    with database.sessions() as session:
+        set_password(session, session.get_one(UserModel, user.id), NEW_PASSWORD)
+        with start_blocked_request(
+            session, lambda: post_credentials(client, user.email, user.password)
+        ) as sign_in:
+            session.commit()
+    assert sign_in.result().status_code == 400
 
 
 def test_new_password_lifts_the_sign_in_throttle(client, user, create_link_url):

@@ -79,6 +79,29 @@ def test_joining_another_site_revokes_the_link_that_the_first_admin_saw(client, 
     assert post_password(client, invitation["passwordLink"]["url"]).status_code == 410
 
 
+def test_site_added_by_an_edit_revokes_the_link_that_the_first_admin_saw(
+    client, admin, other_admin, technician, site, other_site, run_sql
+):
+    link = post_action(admin, technician.user, "password-links").json()
+    run_sql(add_membership(other_admin.user, site))
+    body = {"siteIds": [site.site_id, other_site.site_id]}
+    read_json(other_admin.put(get_users_path(site, technician.user.id), body))
+    assert post_password(client, link["url"]).status_code == 410
+
+
+def test_creating_a_site_revokes_the_link_that_another_admin_saw(client, admin, planner, run_sql):
+    run_sql(update_user(planner.user, role="admin"))
+    link = post_action(admin, planner.user, "password-links").json()
+    read_json(planner.post("/sites", {"name": "New Site", "timezone": "UTC"}), 201)
+    assert post_password(client, link["url"]).status_code == 410
+
+
+def test_edit_that_adds_no_site_keeps_the_link(client, admin, technician):
+    link = post_action(admin, technician.user, "password-links").json()
+    read_json(put_user(admin, technician.user, name="Renamed"))
+    assert post_password(client, link["url"]).status_code == 200
+
+
 def test_role_change_applies_at_once(admin, technician):
     read_json(put_user(admin, technician.user, role="planner"))
     assert technician.get("/events").status_code == 200

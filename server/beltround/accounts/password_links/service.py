@@ -59,6 +59,17 @@ def revoke_links(session: Session, user_id: int) -> None:
     )
 
 
+def invalidate_links_for_new_site(session: Session, user: UserModel) -> None:
+    """Call it when `user` gains a site: an administrator of their other sites may hold a link.
+
+    A user who has no password yet gets a new invitation, by email only.
+    """
+    if user.password_hash is None and user.is_active:
+        schedule_link_email(session, replace_links(session, user))
+    else:
+        revoke_links(session, user.id)
+
+
 def request_forgotten_password_link(session: Session, email: str) -> None:
     """Email a link to an active account. Earlier links stay valid: anyone can make this request."""
     user = session.scalar(

@@ -49,6 +49,8 @@ def update_user(
     if body.details:
         _require_manageable(session, admin, user)
         _apply_details(session, user, body.details, get_site(session, admin, site_id).timezone)
+    if set(body.site_ids).difference(load_user(session, admin, user_id).site_ids):
+        links.invalidate_links_for_new_site(session, user)
     memberships.replace_memberships(session, admin, user_id, body.site_ids)
     memberships.require_remaining_admins(session, admin.site_ids)
     return load_user(session, admin, user_id)
@@ -88,11 +90,7 @@ def _add_existing_user(
         detail = f"This email already has an account as {user.role}. Choose that role to add it."
         raise ApiError(ErrorCode.EMAIL_IN_USE, detail)
     memberships.add_memberships(session, admin, user.id, {site_id, *body.site_ids})
-    # Another site's administrator may hold a link, which would now open this site as well.
-    if user.password_hash is None and user.is_active:
-        links.schedule_link_email(session, links.replace_links(session, user))
-    else:
-        links.revoke_links(session, user.id)
+    links.invalidate_links_for_new_site(session, user)
     return Invitation(user=load_user(session, admin, user.id), password_link=None)
 
 
