@@ -1,6 +1,6 @@
 """Status transitions. Callers lock the event's row first, so that the first actor wins."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Sequence
 from datetime import UTC, datetime
 from uuid import UUID
 
@@ -37,13 +37,14 @@ def mark_closed(
     publish_event_change(session, event)
 
 
-def close_fault_events(
-    session: Session, fault_ids: Collection[UUID], user_id: int, note: str, closed_at: datetime
-) -> list[int]:
-    """Lock and close the faults' events. Return the ids of those that were not closed before."""
-    events = session.scalars(
+def lock_fault_events(
+    session: Session, site_id: int, fault_ids: Collection[UUID]
+) -> Sequence[EventModel]:
+    """Lock the faults' unclosed events in id order, as a bulk close does."""
+    return session.scalars(
         select(EventModel)
         .where(
+            EventModel.site_id == site_id,
             EventModel.source_type == EventSourceType.FAULT,
             EventModel.source_id.in_(fault_ids),
             EventModel.status != EventStatus.CLOSED,
@@ -51,9 +52,6 @@ def close_fault_events(
         .order_by(EventModel.id)
         .with_for_update()
     ).all()
-    for event in events:
-        mark_closed(session, event, user_id, note, closed_at)
-    return [event.id for event in events]
 
 
 def publish_event_change(session: Session, event: EventModel) -> None:
@@ -63,7 +61,7 @@ def publish_event_change(session: Session, event: EventModel) -> None:
 def reopen_fault_events(
     session: Session, fault_ids: Collection[UUID], event_ids: Collection[int]
 ) -> None:
-    """Undo `close_fault_events` for those of `event_ids` that belong to the faults."""
+    """Reopen those of `event_ids` that belong to the faults."""
     events = session.scalars(
         select(EventModel)
         .where(EventModel.id.in_(event_ids), EventModel.source_id.in_(fault_ids))

@@ -11,7 +11,7 @@ from beltround.accounts.access import AuthenticatedUser
 from beltround.core.idempotency import StoredRecord
 from beltround.events.creation import EventSource, Finding, create_events
 from beltround.events.models import EventPriority, EventSourceType
-from beltround.events.transitions import close_fault_events
+from beltround.events.transitions import lock_fault_events, mark_closed
 from beltround.idlers.labels import format_fault_title
 from beltround.idlers.log_models import FaultModel, FaultSeverity, RollerLogModel
 from beltround.idlers.log_schemas import FaultCreate, FaultLog
@@ -62,8 +62,10 @@ def resolve_faults(
     for fault in faults:
         fault.resolved_at = fault.resolved_at or log.received_at
         fault.revision = log.revision
-    fault_ids = [fault.id for fault in faults]
-    return close_fault_events(session, fault_ids, log.logged_by_id, closing_note, log.received_at)
+    events = lock_fault_events(session, log.site_id, [fault.id for fault in faults])
+    for event in events:
+        mark_closed(session, event, log.logged_by_id, closing_note, log.received_at)
+    return [event.id for event in events]
 
 
 def _create_fault_event(session: Session, roller: RollerModel, fault: FaultModel) -> None:

@@ -1,6 +1,8 @@
+from beltround.events.models import EventModel
 from tests.support.analytics import build_change_out, read_dashboard, replace_roller
 from tests.support.api import assert_problem, read_json, run_in_parallel
 from tests.support.idlers import ROLLER_KEY, get_past_date, get_roller, list_history, log_fault
+from tests.support.locks import start_blocked_request
 
 ROLLER_KEYS = (ROLLER_KEY, "C-0002 left")
 
@@ -40,6 +42,18 @@ def test_parallel_resends_store_each_replacement_once(planner, site):
     responses = run_in_parallel(*[lambda: post_change_out(planner, body)] * 4)
     assert [read_json(response)["replacedCount"] for response in responses] == [2] * 4
     assert [len(list_history(planner, key)) for key in ROLLER_KEYS] == [1, 1]
+
+
+def test_does_not_deadlock_with_a_bulk_close(planner, site, database):
+    body = build_change_out(site, ROLLER_KEYS)
+    for roller_key, roller in reversed(list(zip(ROLLER_KEYS, body["rollers"], strict=True))):
+        roller["resolvedFaultIds"] = [log_fault(planner, roller_key)["id"]]
+    first_id, second_id = sorted(int(event["id"]) for event in planner.list_items("/events"))
+    with database.sessions() as session:
+        session.get_one(EventModel, first_id, with_for_update=True)
+        with start_blocked_request(session, lambda: post_change_out(planner, body)) as change_out:
+            session.get_one(EventModel, second_id, with_for_update={"nowait": True})
+    assert read_json(change_out.result())["replacedCount"] == 2
 
 
 def test_roller_replaced_meanwhile_is_a_conflict(planner, technician, site):

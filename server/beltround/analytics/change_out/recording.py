@@ -9,6 +9,7 @@ from beltround.analytics.change_out.schemas import ChangedRoller, ChangeOutCreat
 from beltround.analytics.locations import ROLLER_LOCATION_COLUMNS, RollerLocation, select_rollers
 from beltround.core.dates import format_date
 from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.events.transitions import lock_fault_events
 from beltround.idlers.labels import format_slot
 from beltround.idlers.log_models import ReplacementReason
 from beltround.idlers.log_schemas import ReplacementCreate
@@ -27,6 +28,9 @@ def record_change_out(
     """Store every replacement, or none. A resend returns the same counts."""
     lock_site(session, get_site(session, user, site_id).id)
     locations = _load_locations(session, site_id, [roller.roller_id for roller in body.rollers])
+    # Locking these roller by roller could deadlock with a bulk close.
+    fault_ids = [fault_id for roller in body.rollers for fault_id in roller.resolved_fault_ids]
+    lock_fault_events(session, site_id, fault_ids)
     conflict_count = 0
     for roller in body.rollers:
         replacement = ReplacementCreate(
