@@ -15,6 +15,7 @@ from beltround.alerts.messages import load_contents
 from beltround.alerts.messenger import ChannelNotConfiguredError, Messenger
 from beltround.alerts.models import AlertDeliveryModel, Channel, DeliveryStatus
 from beltround.core.database import Database
+from beltround.core.logs import redact_link_tokens
 from beltround.core.settings import Settings
 from beltround.events.models import EventModel
 from beltround.events.transitions import publish_event_change
@@ -131,7 +132,7 @@ def _record_attempt(
 
 def _apply_result(delivery: AlertDeliveryModel, error: Exception | None) -> None:
     now = datetime.now(UTC)
-    delivery.last_error = repr(error) if error else None
+    delivery.last_error = redact_link_tokens(repr(error)) if error else None
     delivery.failure_reason = classify_failure(error) if error else None
     if error is None:
         delivery.status = DeliveryStatus.SENT

@@ -14,6 +14,10 @@ request_logger = logging.getLogger("beltround.requests")
 LINK_TOKEN_PATTERN = re.compile(r"(?<=token=)[\w.-]+")
 
 
+def redact_link_tokens(text: str) -> str:
+    return LINK_TOKEN_PATTERN.sub("[redacted]", text)
+
+
 class RedactingFormatter(JsonFormatter):
     def __init__(self) -> None:
         super().__init__(
@@ -23,7 +27,7 @@ class RedactingFormatter(JsonFormatter):
         )
 
     def format(self, record: logging.LogRecord) -> str:
-        return LINK_TOKEN_PATTERN.sub("[redacted]", super().format(record))
+        return redact_link_tokens(super().format(record))
 
 
 LOG_CONFIG: dict[str, Any] = {

@@ -1,3 +1,8 @@
+from aiosmtplib import SMTPResponseException
+from sqlalchemy import select
+
+from beltround.alerts.email import SmtpMailer
+from beltround.alerts.models import AlertDeliveryModel
 from tests.support.users import find_link_url, get_users_path, invite_user, post_password
 
 
@@ -38,6 +43,17 @@ def test_replaced_link_is_not_sent(admin, site, deliver_alerts, inbox):
     link = admin.post(f"{get_users_path(site, user['id'])}/password-links").json()
     deliver_alerts()
     assert [find_link_url(read_body(message)) for message in inbox.messages] == [link["url"]]
+
+
+def test_stored_error_holds_no_link(admin, deliver_alerts, run_sql, monkeypatch):
+    async def quote_message(_mailer, _to, email):
+        raise SMTPResponseException(554, f"Blocked URL {find_link_url(email.text)}")
+
+    monkeypatch.setattr(SmtpMailer, "send_email", quote_message)
+    email = invite_user(admin)["user"]["email"]
+    deliver_alerts()
+    [last_error] = run_sql(select(AlertDeliveryModel.last_error).filter_by(address=email))
+    assert "/password/set?token=[redacted]" in last_error
 
 
 def test_forgotten_password_email_sets_a_password(client, technician, deliver_alerts, inbox):
