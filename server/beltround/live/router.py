@@ -5,6 +5,7 @@ from typing import cast
 from fastapi import APIRouter, WebSocket, WebSocketDisconnect, status
 from pydantic import ValidationError
 from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 
 from beltround.accounts.caller import Caller
 from beltround.accounts.tokens import decode_access_token
@@ -36,7 +37,7 @@ async def stream_changes(
             await _serve(websocket, Subscription(caller, settings.websocket_heartbeat_seconds))
         except ApiError:
             await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
-        except OperationalError:
+        except (OperationalError, PoolTimeoutError):
             await websocket.close(status.WS_1013_TRY_AGAIN_LATER)
 
 

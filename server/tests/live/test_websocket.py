@@ -4,6 +4,7 @@ from uuid import uuid4
 import jwt
 import pytest
 from sqlalchemy import text
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.websockets import WebSocketDisconnect
 
 from beltround.accounts.tokens import load_signing_key
@@ -129,6 +130,16 @@ def test_binary_first_message_closes_the_socket(client):
     with client.websocket_connect("/ws") as websocket:
         websocket.send_bytes(b"\x00")
         assert_closed_as_unauthenticated(websocket)
+
+
+def test_exhausted_connection_pool_closes_the_socket_for_a_retry(technician, monkeypatch):
+    def raise_pool_timeout(*_arguments):
+        raise PoolTimeoutError
+
+    monkeypatch.setattr("beltround.accounts.caller.authenticate_users", raise_pool_timeout)
+    with pytest.raises(WebSocketDisconnect) as disconnect, connect_as(technician):
+        pass
+    assert disconnect.value.code == 1013
 
 
 def test_sends_heartbeats(settings, site):
