@@ -1,11 +1,11 @@
 """The idlers of an isolated test site: one station of each kind, and any number more."""
 
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 from random import Random
 
 from sqlalchemy.orm import Session
 
-from beltround.core.dates import get_site_date
+from beltround.core.dates import get_site_today
 from beltround.idlers.models import StationPosition
 from beltround.sites.models import ConveyorModel, SiteModel
 from dev import idler_register as register
@@ -34,7 +34,7 @@ def add_test_idlers(
     session: Session, site: SiteModel, conveyor: ConveyorModel, extra_station_count: int
 ) -> dict[str, int]:
     """Return the ids of the fixed stations' rollers, by keys such as "C-0001 centre"."""
-    today = get_site_date(datetime.now(UTC), site.timezone)
+    today = get_site_today(site.timezone)
     stations = [station for item in RANGES for station in item.build_stations()]
     for station in stations:
         if station.code != UNDATED_STATION_CODE:

@@ -2,6 +2,7 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import Protocol, TypeVar
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, any_, bindparam, func, select
@@ -17,11 +18,25 @@ REVIEWER_ROLES = frozenset({Role.PLANNER, Role.ADMIN})
 ADMIN_ROLES = frozenset({Role.ADMIN})
 
 
+class SiteRow(Protocol):
+    @property
+    def site_id(self) -> int: ...
+
+
+SiteRowT = TypeVar("SiteRowT", bound=SiteRow)
+
+
 @dataclass(frozen=True)
 class AuthenticatedUser:
     id: int
     role: Role
     site_ids: frozenset[int]
+
+    def require_site_row(self, row: SiteRowT | None, subject: str) -> SiteRowT:
+        """Return `row`, or raise the 404 for `subject` if it is None or of another site."""
+        if row is None or row.site_id not in self.site_ids:
+            raise build_not_found_error(subject)
+        return row
 
     def restrict_to_sites(
         self, site_column: SQLColumnExpression[int], site_id: int | None = None

@@ -11,7 +11,7 @@ _context = CryptContext(
     schemes=["argon2"], argon2__memory_cost=19 * 1024, argon2__rounds=3, argon2__parallelism=1
 )
 # Each Argon2 hash allocates 19 MiB, so a burst of sign-ins has to queue.
-_hash_slots = BoundedSemaphore(2)
+_hash_semaphore = BoundedSemaphore(2)
 
 
 def find_password_problem(password: str, confirmation: str) -> str | None:
@@ -26,7 +26,7 @@ def find_password_problem(password: str, confirmation: str) -> str | None:
 
 
 def hash_password(password: str) -> str:
-    with _hash_slots:
+    with _hash_semaphore:
         return _context.hash(password)
 
 
@@ -34,5 +34,5 @@ def verify_password(password: str, password_hash: str | None) -> bool:
     """Take as long for a null `password_hash` as for a wrong password."""
     if len(password) > MAX_PASSWORD_LENGTH:
         return False
-    with _hash_slots:
+    with _hash_semaphore:
         return _context.verify(password, password_hash)

@@ -28,8 +28,6 @@ def create_alert_test(
 
 
 def get_alert_test(session: Session, user: AuthenticatedUser, alert_test_id: int) -> AlertTest:
-    alert_test = session.get(AlertTestModel, alert_test_id)
-    if alert_test is None or alert_test.site_id not in user.site_ids:
-        raise build_not_found_error("test alert")
+    alert_test = user.require_site_row(session.get(AlertTestModel, alert_test_id), "test alert")
     deliveries = list_deliveries(session, AlertDeliveryModel.alert_test_id == alert_test_id)
     return AlertTest(id=alert_test.id, created_at=alert_test.created_at, deliveries=deliveries)

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 from beltround.alerts.email import Email
 from beltround.core.dates import format_day_and_time
+from beltround.core.text import collapse_whitespace
 from beltround.events.schemas import Event, EventStation
 from beltround.idlers.labels import format_chainage, format_slot
 from beltround.sites.models import SiteModel
@@ -31,9 +32,9 @@ def build_alert_content(event: Event, site: SiteModel, public_url: str) -> Alert
     }
     summary = f"Beltround CRITICAL: {title}. {location}. Logged by {event.logged_by_name}."
     return AlertContent(
-        sms_body=f"{_collapse_whitespace(summary)} {event_url}",
+        sms_body=f"{collapse_whitespace(summary)} {event_url}",
         email=Email(
-            subject=_collapse_whitespace(f"Critical: {title} ({location})"),
+            subject=collapse_whitespace(f"Critical: {title} ({location})"),
             text=render_template("alert_email.txt", **context),
             html=render_template("alert_email.html", **context),
         ),
@@ -67,7 +68,3 @@ def describe_station(station: EventStation) -> str:
 def _shorten_title(title: str) -> str:
     # ASCII dots: one character outside GSM-7 halves the capacity of an SMS.
     return title if len(title) <= MAX_TITLE_LENGTH else title[: MAX_TITLE_LENGTH - 3] + "..."
-
-
-def _collapse_whitespace(text: str) -> str:
-    return " ".join(text.split())

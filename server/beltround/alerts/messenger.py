@@ -1,4 +1,4 @@
-"""The worker's way out to people."""
+"""The interface through which the worker sends email and SMS."""
 
 from dataclasses import dataclass
 from typing import Protocol

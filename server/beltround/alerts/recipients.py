@@ -6,7 +6,7 @@ from beltround.accounts.access import AuthenticatedUser
 from beltround.alerts.models import AlertRecipientModel
 from beltround.alerts.schemas import AlertRecipient, AlertRecipientInput
 from beltround.core.contacts import parse_email, parse_phone
-from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.core.errors import ApiError, ErrorCode
 from beltround.sites.service import get_site
 
 
@@ -31,9 +31,7 @@ def _lock_recipient(
     session: Session, user: AuthenticatedUser, recipient_id: int
 ) -> AlertRecipientModel:
     recipient = session.get(AlertRecipientModel, recipient_id, with_for_update=True)
-    if recipient is None or recipient.site_id not in user.site_ids:
-        raise build_not_found_error("recipient")
-    return recipient
+    return user.require_site_row(recipient, "recipient")
 
 
 def _store_recipient(

@@ -7,8 +7,8 @@ from beltround.accounts.access import AuthenticatedUser
 from beltround.accounts.models import Role, SiteMembershipModel, UserModel
 from beltround.alerts.models import AlertRecipientModel
 from beltround.alerts.schemas import AlertRecipient, AlertRecipientPage, RecipientSource
-from beltround.core.pagination import Keyset, PageRequest
-from beltround.core.schemas import Id
+from beltround.core.pagination import PageRequest
+from beltround.core.sorting import SortKey, SortOrder, build_id_key
 
 _recipients = union_all(
     select(
@@ -30,12 +30,11 @@ _recipients = union_all(
     .join_from(UserModel, SiteMembershipModel)
     .where(UserModel.role == Role.PLANNER, UserModel.is_active),
 ).subquery()
-_SORT_COLUMNS = [_recipients.c.source, _recipients.c.id]
-_ENTERED_FIRST = Keyset(_SORT_COLUMNS, tuple[RecipientSource, Id], descending=False)
-_SELECT_SITE_RECIPIENTS = (
-    select(_recipients)
-    .where(_recipients.c.site_id == bindparam("site_id"))
-    .order_by(*_SORT_COLUMNS)
+_ENTERED_FIRST = SortOrder(
+    [SortKey(_recipients.c.source, RecipientSource), build_id_key(_recipients.c.id)]
+)
+_SELECT_SITE_RECIPIENTS = _ENTERED_FIRST.sort_query(
+    select(_recipients).where(_recipients.c.site_id == bindparam("site_id"))
 )
 
 

@@ -19,7 +19,7 @@ from beltround.analytics.health.scope import ConveyorIdQuery, HealthScopeDep
 from beltround.analytics.life import service as life_service
 from beltround.analytics.life.schemas import PartLifePage
 from beltround.core.csv_export import CSV_ROUTE_ARGUMENTS
-from beltround.core.dates import get_site_date
+from beltround.core.dates import get_site_today
 from beltround.core.pagination import PageRequestDep
 from beltround.core.schemas import Id
 from beltround.core.xlsx_export import XLSX_ROUTE_ARGUMENTS
@@ -48,7 +48,7 @@ def _begin_snapshot(
         site = get_site(session, user, site_id)
         if has_large_joins:
             session.execute(_AVOID_NESTED_LOOPS)
-        yield session, site, get_site_date(datetime.now(UTC), site.timezone)
+        yield session, site, get_site_today(site.timezone)
 
 
 @router.get("/overview")

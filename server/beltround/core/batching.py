@@ -35,9 +35,9 @@ class Batcher(Generic[ItemT, ResultT]):
     async def _process_waiting(self) -> None:
         while batch := self._waiting[:MAX_BATCH_SIZE]:
             del self._waiting[:MAX_BATCH_SIZE]
-            await self._process(batch)
+            await self._settle_futures(batch)
 
-    async def _process(self, batch: Sequence[tuple[ItemT, asyncio.Future[ResultT]]]) -> None:
+    async def _settle_futures(self, batch: Sequence[tuple[ItemT, asyncio.Future[ResultT]]]) -> None:
         items, futures = zip(*batch, strict=True)
         try:
             results = await run_in_threadpool(self._process_batch, items)
@@ -45,7 +45,7 @@ class Batcher(Generic[ItemT, ResultT]):
             if len(batch) == 1:
                 futures[0].set_exception(error)
             else:
-                await asyncio.gather(*(self._process([entry]) for entry in batch))
+                await asyncio.gather(*(self._settle_futures([entry]) for entry in batch))
             return
         for future, result in zip(futures, results, strict=True):
             future.set_result(result)

@@ -10,6 +10,9 @@ from zoneinfo import ZoneInfo
 
 from fastapi import Response
 
+from beltround.core.dates import get_site_today
+from beltround.core.downloads import build_download_response
+
 RowT = TypeVar("RowT")
 Cell = str | int | float | date | datetime | None
 
@@ -42,9 +45,8 @@ def build_csv_response(
     writer.writerow(columns)
     for row in rows:
         writer.writerow(_format_cell(get_cell(row), zone) for get_cell in columns.values())
-    file_name = f"{name}-{datetime.now(zone):%Y-%m-%d}.csv"
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-    return Response(content.getvalue(), headers=headers, media_type="text/csv")
+    file_name = f"{name}-{get_site_today(timezone)}.csv"
+    return build_download_response(content.getvalue(), file_name, "text/csv")
 
 
 def _format_cell(cell: Cell, zone: ZoneInfo) -> Cell:

@@ -24,5 +24,5 @@ def get_site_date(timestamp: datetime, timezone: str) -> date:
     return timestamp.astimezone(ZoneInfo(timezone)).date()
 
 
-def get_start_of_today(timezone: str) -> datetime:
-    return datetime.now(ZoneInfo(timezone)).replace(hour=0, minute=0, second=0, microsecond=0)
+def get_site_today(timezone: str) -> date:
+    return datetime.now(ZoneInfo(timezone)).date()

@@ -19,7 +19,7 @@ class Period:
     last_day: date | None
 
     def build_filter(
-        self, column: SQLColumnExpression[datetime], timezone: str
+        self, column: SQLColumnExpression[datetime | None], timezone: str
     ) -> ColumnElement[bool]:
         def get_midnight(day: date) -> datetime:
             return datetime.combine(day, time.min, ZoneInfo(timezone))

@@ -1,15 +1,18 @@
-"""Paged lists whose client chooses the sort column."""
+"""Sorts a query, and pages it by keyset."""
 
+from base64 import urlsafe_b64decode, urlsafe_b64encode
 from collections.abc import Sequence
 from dataclasses import dataclass
 from enum import StrEnum, auto
+from functools import cached_property
 from typing import Annotated, Any, Generic, NamedTuple, TypeVar
 
-from pydantic import Field
-from sqlalchemy import Row, Select, SQLColumnExpression, Text, func
+from pydantic import Field, TypeAdapter
+from sqlalchemy import Label, Row, Select, SQLColumnExpression, Text, Tuple, func, literal, tuple_
 from sqlalchemy.orm import Session
 
-from beltround.core.pagination import Keyset, Page, PageRequest
+from beltround.core.errors import ApiError, ErrorCode
+from beltround.core.pagination import Page, PageRequest
 from beltround.core.schemas import MAX_INTEGER, STORABLE_TEXT, Id, Timestamp
 
 ItemT = TypeVar("ItemT")
@@ -62,17 +65,39 @@ class SortOrder:
     def fetch_page(
         self, session: Session, query: Select[*tuple[Any, ...]], page: PageRequest
     ) -> tuple[Sequence[Row[*tuple[Any, ...]]], str | None]:
-        keyset = Keyset(
-            [key.column for key in self.keys],
-            tuple.__class_getitem__(tuple(key.value_type for key in self.keys)),
-            descending=self.direction is SortDirection.DESC,
-        )
-        return keyset.fetch_page(session, query, page)
+        """Return one page of `query` and the next cursor. The sort key is appended to each row."""
+        columns: list[Label[Any]] = [
+            key.column.label(f"sort_key_{index}") for index, key in enumerate(self.keys)
+        ]
+        if page.cursor:
+            row_key, last_key = tuple_(*columns), self._decode_cursor(page.cursor, columns)
+            is_descending = self.direction is SortDirection.DESC
+            query = query.where(row_key < last_key if is_descending else row_key > last_key)
+        query = query.add_columns(*columns).order_by(*map(self._apply_direction, columns))
+        rows = session.execute(query.limit(page.limit + 1)).all()
+        if len(rows) <= page.limit:
+            return rows, None
+        next_key = tuple(rows[page.limit - 1][-len(columns) :])
+        return rows[: page.limit], urlsafe_b64encode(self._key_adapter.dump_json(next_key)).decode()
 
     def sort_query(self, query: Select[*tuple[Any, ...]]) -> Select[*tuple[Any, ...]]:
-        is_descending = self.direction is SortDirection.DESC
-        return query.order_by(
-            *(key.column.desc() if is_descending else key.column.asc() for key in self.keys)
+        return query.order_by(*(self._apply_direction(key.column) for key in self.keys))
+
+    def _apply_direction(self, column: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
+        return column.desc() if self.direction is SortDirection.DESC else column.asc()
+
+    @cached_property
+    def _key_adapter(self) -> TypeAdapter[Any]:
+        key_type: Any = tuple.__class_getitem__(tuple(key.value_type for key in self.keys))
+        return TypeAdapter(key_type)
+
+    def _decode_cursor(self, cursor: str, columns: Sequence[Label[Any]]) -> Tuple:
+        try:
+            values = self._key_adapter.validate_json(urlsafe_b64decode(cursor))
+        except ValueError:
+            raise ApiError(ErrorCode.INVALID_CURSOR) from None
+        return tuple_(
+            *(literal(value, column.type) for value, column in zip(values, columns, strict=True))
         )
 
 

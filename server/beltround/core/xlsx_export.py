@@ -3,10 +3,9 @@
 import re
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 from io import BytesIO
 from typing import Any, Generic, NamedTuple, TypeVar
-from zoneinfo import ZoneInfo
 
 from fastapi import Response
 from openpyxl import Workbook
@@ -15,6 +14,9 @@ from openpyxl.styles import Font
 from openpyxl.utils import get_column_letter
 from openpyxl.worksheet.datavalidation import DataValidation
 from openpyxl.xml.constants import MAX_ROW
+
+from beltround.core.dates import get_site_today
+from beltround.core.downloads import build_download_response
 
 RowT = TypeVar("RowT")
 CellValue = str | int | float | date | None
@@ -54,9 +56,8 @@ def build_xlsx_response(name: str, sheets: Sequence[Sheet[Any]], timezone: str) 
         _write_sheet(workbook.create_sheet(sheet.title), sheet)
     content = BytesIO()
     workbook.save(content)
-    file_name = f"{name}-{datetime.now(ZoneInfo(timezone)):%Y-%m-%d}.xlsx"
-    headers = {"Content-Disposition": f'attachment; filename="{file_name}"'}
-    return Response(content.getvalue(), headers=headers, media_type=XLSX_MEDIA_TYPE)
+    file_name = f"{name}-{get_site_today(timezone)}.xlsx"
+    return build_download_response(content.getvalue(), file_name, XLSX_MEDIA_TYPE)
 
 
 def _write_sheet(worksheet: Any, sheet: Sheet[Any]) -> None:

@@ -6,10 +6,11 @@ from sqlalchemy import Select, func, or_, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.dates import get_start_of_today
+from beltround.core.dates import get_site_today
 from beltround.core.errors import build_not_found_error
-from beltround.core.pagination import Keyset, PageRequest
-from beltround.core.schemas import Id, Timestamp
+from beltround.core.pagination import PageRequest
+from beltround.core.periods import Period
+from beltround.core.sorting import SortDirection, SortOrder, build_id_key, build_timestamp_key
 from beltround.events.models import EventModel, EventPriority, EventStatus
 from beltround.events.queries import build_event, load_event, select_events
 from beltround.events.repeat_matching import build_repeat_count
@@ -17,7 +18,9 @@ from beltround.events.schemas import Event, EventCounts, EventPage
 from beltround.events.transitions import mark_acknowledged, mark_closed
 from beltround.sites.service import get_site
 
-NEWEST_FIRST = Keyset([EventModel.created_at, EventModel.id], tuple[Timestamp, Id], descending=True)
+NEWEST_FIRST = SortOrder(
+    [build_timestamp_key(EventModel.created_at), build_id_key(EventModel.id)], SortDirection.DESC
+)
 
 
 def list_events(
@@ -48,8 +51,9 @@ def list_own_events(
 def count_events(session: Session, user: AuthenticatedUser, site_id: int) -> EventCounts:
     site = get_site(session, user, site_id)
     is_unclosed = EventModel.status.in_([EventStatus.OPEN, EventStatus.ACKNOWLEDGED])
-    is_closed_today = (EventModel.status == EventStatus.CLOSED) & (
-        EventModel.closed_at >= get_start_of_today(site.timezone)
+    today = Period(first_day=get_site_today(site.timezone), last_day=None)
+    is_closed_today = (EventModel.status == EventStatus.CLOSED) & today.build_filter(
+        EventModel.closed_at, site.timezone
     )
     critical, corrective, closed_today = session.execute(
         select(

@@ -6,8 +6,8 @@ from sqlalchemy import select, union_all
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.pagination import Keyset, PageRequest
-from beltround.core.schemas import Timestamp
+from beltround.core.pagination import PageRequest
+from beltround.core.sorting import SortDirection, SortKey, SortOrder, build_timestamp_key
 from beltround.idlers.log_schemas import RollerLogPage
 from beltround.idlers.logs import FAULT_CLEARANCES, FAULTS, REPLACEMENTS
 from beltround.idlers.rollers import get_roller
@@ -16,8 +16,8 @@ _TABLES = (FAULTS, FAULT_CLEARANCES, REPLACEMENTS)
 _log_keys = union_all(
     *(select(table.model.id, table.model.roller_id, table.model.logged_at) for table in _TABLES)
 ).subquery()
-_NEWEST_FIRST = Keyset(
-    [_log_keys.c.logged_at, _log_keys.c.id], tuple[Timestamp, UUID], descending=True
+_NEWEST_FIRST = SortOrder(
+    [build_timestamp_key(_log_keys.c.logged_at), SortKey(_log_keys.c.id, UUID)], SortDirection.DESC
 )
 
 

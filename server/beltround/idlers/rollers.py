@@ -4,7 +4,6 @@ from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.errors import build_not_found_error
 from beltround.idlers.log_models import FaultModel, ReplacementModel
 from beltround.idlers.models import RollerModel
 from beltround.idlers.rules import get_roller_status
@@ -15,10 +14,7 @@ IS_EFFECTIVE_REPLACEMENT = ~ReplacementModel.has_conflict & ReplacementModel.voi
 
 def get_roller(session: Session, user: AuthenticatedUser, roller_id: int) -> RollerModel:
     """Return an archived roller too: a phone may have logged against it while offline."""
-    roller = session.get(RollerModel, roller_id)
-    if roller is None or roller.site_id not in user.site_ids:
-        raise build_not_found_error("roller")
-    return roller
+    return user.require_site_row(session.get(RollerModel, roller_id), "roller")
 
 
 def lock_roller(session: Session, user: AuthenticatedUser, roller_id: int) -> RollerModel:

@@ -45,7 +45,7 @@ def discard_draft(session: Session, user: AuthenticatedUser, template_id: int) -
         session.delete(template)
 
 
-def publish(
+def publish_content(
     session: Session, user: AuthenticatedUser, template_id: int, edit: TemplateEdit
 ) -> TemplateDetail:
     template = _begin_edit(session, user, template_id, edit.edit_count)

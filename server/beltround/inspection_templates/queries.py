@@ -50,10 +50,7 @@ SELECT_SUMMARIES = (
 
 
 def get_template(session: Session, user: AuthenticatedUser, template_id: int) -> TemplateModel:
-    template = session.get(TemplateModel, template_id)
-    if template is None or template.site_id not in user.site_ids:
-        raise build_not_found_error("template")
-    return template
+    return user.require_site_row(session.get(TemplateModel, template_id), "template")
 
 
 def list_templates(

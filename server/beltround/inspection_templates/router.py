@@ -59,7 +59,7 @@ def discard_template_draft(template_id: Id, caller: CallerDep) -> None:
 @router.post("/templates/{template_id}/versions", status_code=201)
 def publish_template(template_id: Id, body: TemplateEdit, caller: CallerDep) -> TemplateDetail:
     with caller.begin(ADMIN_ROLES) as (session, user):
-        return builder.publish(session, user, template_id, body)
+        return builder.publish_content(session, user, template_id, body)
 
 
 @router.get("/templates/{template_id}/versions/{version}")

@@ -9,8 +9,8 @@ from sqlalchemy.orm import Session
 from beltround.accounts.access import AuthenticatedUser
 from beltround.accounts.models import UserModel
 from beltround.core.errors import build_not_found_error
-from beltround.core.pagination import Keyset, PageRequest
-from beltround.core.schemas import Timestamp
+from beltround.core.pagination import PageRequest
+from beltround.core.sorting import SortDirection, SortKey, SortOrder, build_timestamp_key
 from beltround.events.models import EventModel, EventSourceType
 from beltround.inspection_templates.models import TemplateVersionModel
 from beltround.inspections.models import InspectionModel
@@ -18,8 +18,9 @@ from beltround.inspections.schemas import Answer, InspectionDetail, InspectionSu
 from beltround.inspections.stations import build_answer_details
 from beltround.sites.models import ConveyorModel
 
-NEWEST_FIRST = Keyset(
-    [InspectionModel.submitted_at, InspectionModel.id], tuple[Timestamp, UUID], descending=True
+NEWEST_FIRST = SortOrder(
+    [build_timestamp_key(InspectionModel.submitted_at), SortKey(InspectionModel.id, UUID)],
+    SortDirection.DESC,
 )
 
 

@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.bulk_insert import build_bulk_insert, encode_rows
 from beltround.core.dates import format_day
-from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.core.errors import ApiError, ErrorCode
 from beltround.core.idempotency import StoredRecord
 from beltround.events.creation import EventSource, Finding, create_events
 from beltround.events.models import EventPriority, EventSourceType
@@ -116,9 +116,9 @@ def _accept_submission(
     stations: StationsById,
 ) -> _AcceptedSubmission:
     user, body, received_at = submission
-    template = templates.get((body.template_id, body.template_version))
-    if template is None or template.site_id not in user.site_ids:
-        raise build_not_found_error("template")
+    template = user.require_site_row(
+        templates.get((body.template_id, body.template_version)), "template"
+    )
     if template.conveyor_id != body.conveyor_id:
         raise ApiError(ErrorCode.CONVEYOR_MISMATCH)
     if template.retired_at:

@@ -31,7 +31,7 @@ class Change(Schema):
     site_id: Id
     ids: list[str]
     author_id: Id | None
-    """The one technician who may hear of it. Null means every member of the site."""
+    """The one technician who may receive it. Null means every member of the site."""
 
 
 def publish_change(

@@ -34,7 +34,9 @@ async def stream_changes(
         try:
             token = decode_access_token(settings, await _receive_token(websocket))
             caller = Caller(database, token)
-            await _serve(websocket, Subscription(caller, settings.websocket_heartbeat_seconds))
+            await _serve_subscription(
+                websocket, Subscription(caller, settings.websocket_heartbeat_seconds)
+            )
         except ApiError:
             await websocket.close(UNAUTHENTICATED_CLOSE_CODE)
         except (OperationalError, PoolTimeoutError):
@@ -51,7 +53,7 @@ async def _receive_token(websocket: WebSocket) -> str:
         raise ApiError(ErrorCode.UNAUTHENTICATED) from None
 
 
-async def _serve(websocket: WebSocket, subscription: Subscription) -> None:
+async def _serve_subscription(websocket: WebSocket, subscription: Subscription) -> None:
     """Send the subscription's messages until it raises or the client disconnects."""
 
     async def send_messages() -> None:

@@ -28,9 +28,9 @@ class Subscription:
         self._has_work = asyncio.Event()
 
     def receive_change(self, change: Change) -> None:
-        if not self._can_hear(change):
+        if not self._can_receive(change):
             change = _redact_change(change)
-            if not self._can_hear(change) or change in self._pending_changes:
+            if not self._can_receive(change) or change in self._pending_changes:
                 return
         if len(self._pending_changes) >= MAX_PENDING_CHANGE_COUNT:
             self.request_resync()
@@ -58,7 +58,7 @@ class Subscription:
             if self._needs_resync:
                 self._needs_resync = False
                 yield {"type": "resync"}
-            for change in filter(self._can_hear, changes):
+            for change in filter(self._can_receive, changes):
                 yield {"type": "changed", **change.model_dump(mode="json", exclude={"author_id"})}
             if monotonic() >= next_heartbeat_time:
                 next_heartbeat_time = monotonic() + self._heartbeat_seconds
@@ -82,7 +82,7 @@ class Subscription:
     def _get_seconds_until_expiry(self) -> float:
         return (self._caller.token.expires_at - datetime.now(UTC)).total_seconds()
 
-    def _can_hear(self, change: Change) -> bool:
+    def _can_receive(self, change: Change) -> bool:
         user = self._user
         if user is None or change.site_id not in user.site_ids:
             return False

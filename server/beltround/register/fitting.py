@@ -6,7 +6,7 @@ from typing import Any
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from beltround.core.dates import get_start_of_today
+from beltround.core.dates import get_site_today
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.idlers.models import SPECIFICATION_FIELDS, PartModel
 from beltround.register.schemas import RollerInput
@@ -29,6 +29,6 @@ def get_fitted_values(session: Session, site_id: int, body: RollerInput) -> dict
 
 
 def require_past_date(session: Session, site_id: int, installed_at: date | None) -> None:
-    today = get_start_of_today(session.get_one(SiteModel, site_id).timezone).date()
+    today = get_site_today(session.get_one(SiteModel, site_id).timezone)
     if installed_at and installed_at > today:
         raise ApiError(ErrorCode.DATE_IN_FUTURE)

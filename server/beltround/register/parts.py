@@ -7,7 +7,7 @@ from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.core.errors import ApiError, ErrorCode
 from beltround.idlers.log_models import FaultModel, ReplacementModel
 from beltround.idlers.models import PartModel, RollerModel
 from beltround.register.fitting import get_specification
@@ -72,9 +72,7 @@ def set_part_archived(
 
 
 def _lock_part(session: Session, user: AuthenticatedUser, part_id: int) -> PartModel:
-    part = session.get(PartModel, part_id)
-    if part is None or part.site_id not in user.site_ids:
-        raise build_not_found_error("part")
+    part = user.require_site_row(session.get(PartModel, part_id), "part")
     revision = advance_revision(session, part.site_id)
     session.refresh(part)
     part.revision = revision

@@ -8,7 +8,7 @@ from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.dates import format_date
-from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.core.errors import ApiError, ErrorCode
 from beltround.events.transitions import reopen_fault_events
 from beltround.idlers.faults import find_roller_faults
 from beltround.idlers.log_models import ReplacementModel
@@ -88,9 +88,9 @@ def _revert_replacement(
 def _lock_replacement(
     session: Session, user: AuthenticatedUser, replacement_id: UUID
 ) -> tuple[RollerModel, ReplacementModel]:
-    replacement = session.get(ReplacementModel, replacement_id)
-    if replacement is None or replacement.site_id not in user.site_ids:
-        raise build_not_found_error("replacement")
+    replacement = user.require_site_row(
+        session.get(ReplacementModel, replacement_id), "replacement"
+    )
     roller = lock_roller(session, user, replacement.roller_id)
     # Another planner may have reviewed it while this one waited for the lock.
     session.refresh(replacement)

@@ -7,7 +7,7 @@ from sqlalchemy import ARRAY, Text, any_, func, insert, literal, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.core.errors import ApiError, ErrorCode
 from beltround.idlers.models import IdlerStationModel, RollerModel, RollerSlot, StationPosition
 from beltround.register.fitting import get_fitted_values
 from beltround.register.queries import load_station
@@ -18,10 +18,7 @@ from beltround.sites.service import advance_revision
 
 
 def get_station(session: Session, user: AuthenticatedUser, station_id: int) -> IdlerStationModel:
-    station = session.get(IdlerStationModel, station_id)
-    if station is None or station.site_id not in user.site_ids:
-        raise build_not_found_error("station")
-    return station
+    return user.require_site_row(session.get(IdlerStationModel, station_id), "station")
 
 
 def add_station(

@@ -58,8 +58,8 @@ def open_table(data: bytes, answers: ImportAnswers) -> tuple[Table, FileLayout]:
         header_row=candidate.header_index + 1,
         columns=list(_describe_columns(candidate, answers)),
     )
-    if doubt := _find_doubt(layout.columns, is_answered=bool(answers.columns)):
-        raise build_question(ImportQuestion.COLUMNS, doubt, layout=layout)
+    if detail := _find_column_question(layout.columns, is_answered=bool(answers.columns)):
+        raise build_question(ImportQuestion.COLUMNS, detail, layout=layout)
     return candidate.table, layout
 
 
@@ -125,7 +125,7 @@ def _describe_columns(candidate: _Candidate, answers: ImportAnswers) -> Iterator
         )
 
 
-def _find_doubt(columns: Sequence[FileColumn], *, is_answered: bool) -> str | None:
+def _find_column_question(columns: Sequence[FileColumn], *, is_answered: bool) -> str | None:
     """Return the question about `columns`, if there is one."""
     fields = [column.field for column in columns]
     for field in RegisterField:

@@ -3,7 +3,7 @@ from itertools import islice
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.dates import get_start_of_today
+from beltround.core.dates import get_site_today
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.register_import.checks import FILE_CHECKS, PLAN_CHECKS, run_checks
 from beltround.register_import.layout import open_table
@@ -30,7 +30,7 @@ def import_register(
     is_dry_run: bool,
 ) -> RegisterImport:
     """Import every row or none. Logs from the field wait only from `lock_site` to the commit."""
-    today = get_start_of_today(get_site(session, user, site_id).timezone).date()
+    today = get_site_today(get_site(session, user, site_id).timezone)
     data = _read_file(upload)
     table, layout = open_table(data, upload)
     if table.delimiter and data.count(b"\n") > layout.header_row + MAX_ROW_COUNT:

@@ -13,6 +13,7 @@ from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.dates import get_site_date
+from beltround.core.downloads import build_download_response
 from beltround.inspections.service import get_inspection
 from beltround.photos.models import PhotoModel
 from beltround.photos.schemas import PhotoSize
@@ -65,5 +66,4 @@ def build_labels_response(
 
 def _build_pdf_response(content: bytes, name: str) -> Response:
     file_stem = "-".join(re.findall(r"[a-z0-9]+", name.lower()))
-    headers = {"Content-Disposition": f'attachment; filename="{file_stem}.pdf"'}
-    return Response(content, headers=headers, media_type=PDF_MEDIA_TYPE)
+    return build_download_response(content, f"{file_stem}.pdf", PDF_MEDIA_TYPE)

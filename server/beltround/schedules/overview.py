@@ -1,13 +1,13 @@
 """What is due at a site, and the counts behind its share done on time."""
 
 from dataclasses import replace
-from datetime import UTC, date, datetime, timedelta
+from datetime import date, timedelta
 from typing import Any
 
 from sqlalchemy import Row, func, select
 from sqlalchemy.orm import Session
 
-from beltround.core.dates import get_site_date
+from beltround.core.dates import get_site_date, get_site_today
 from beltround.core.periods import Period
 from beltround.inspection_templates.models import TemplateModel
 from beltround.inspections.models import InspectionModel
@@ -20,7 +20,7 @@ PERIOD_DAYS = 90
 
 
 def get_site_schedule(session: Session, site: SiteModel) -> SiteSchedule:
-    today = get_site_date(datetime.now(UTC), site.timezone)
+    today = get_site_today(site.timezone)
     period_start = today - timedelta(days=PERIOD_DAYS - 1)
     is_in_period = Period(period_start, None).build_filter(InspectionModel.done_at, site.timezone)
     done_times = select(InspectionModel.done_at).where(

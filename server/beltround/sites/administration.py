@@ -9,7 +9,7 @@ from beltround.accounts.access import AuthenticatedUser
 from beltround.accounts.models import SiteMembershipModel, UserModel
 from beltround.accounts.password_links.service import invalidate_links_for_new_site
 from beltround.core.contacts import load_countries_by_timezone
-from beltround.core.dates import get_start_of_today
+from beltround.core.dates import get_site_today
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.core.pagination import PageRequest
 from beltround.core.sorting import SortOrder, build_id_key
@@ -43,7 +43,7 @@ def list_timezones() -> TimezonePage:
 
 
 def create_site(session: Session, user: AuthenticatedUser, body: SiteInput) -> SiteDetail:
-    site = SiteModel(observation_start_date=get_start_of_today(body.timezone).date())
+    site = SiteModel(observation_start_date=get_site_today(body.timezone))
     _apply_input(site, body)
     session.add(site)
     session.flush()
@@ -75,6 +75,6 @@ def _apply_input(site: SiteModel, body: SiteInput) -> None:
     if body.high_rate_threshold:
         site.high_rate_threshold = body.high_rate_threshold
     if start_date := body.observation_start_date:
-        if start_date > get_start_of_today(body.timezone).date():
+        if start_date > get_site_today(body.timezone):
             raise ApiError(ErrorCode.INVALID_INPUT, "The start of records cannot be in the future.")
         site.observation_start_date = start_date

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.core.errors import ApiError, ErrorCode, build_not_found_error
+from beltround.core.errors import ApiError, ErrorCode
 from beltround.core.pagination import PageRequest
 from beltround.core.sorting import SortOrder, build_id_key
 from beltround.sites.models import ConveyorModel
@@ -17,10 +17,7 @@ _OLDEST_FIRST = SortOrder([build_id_key(ConveyorModel.id)])
 
 
 def get_conveyor(session: Session, user: AuthenticatedUser, conveyor_id: int) -> ConveyorModel:
-    conveyor = session.get(ConveyorModel, conveyor_id)
-    if conveyor is None or conveyor.site_id not in user.site_ids:
-        raise build_not_found_error("conveyor")
-    return conveyor
+    return user.require_site_row(session.get(ConveyorModel, conveyor_id), "conveyor")
 
 
 def list_conveyors(

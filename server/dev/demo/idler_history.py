@@ -7,7 +7,7 @@ from zoneinfo import ZoneInfo
 
 from sqlalchemy import insert
 
-from beltround.core.dates import get_site_date
+from beltround.core.dates import get_site_today
 from beltround.idlers.faults import submit_fault
 from beltround.idlers.log_models import (
     FaultSeverity,
@@ -61,7 +61,7 @@ class IdlerHistory(RecordGenerator):
         self, conveyor: ConveyorModel, stations: list[NewStation]
     ) -> tuple[list[RollerLife], list[RollerLife]]:
         """Return the lives to insert and to submit. Leave each roller as the former leave it."""
-        today = get_site_date(datetime.now(UTC), DEFAULT_TIMEZONE)
+        today = get_site_today(DEFAULT_TIMEZONE)
         bulk_lives: list[RollerLife] = []
         reported_lives: list[RollerLife] = []
         for station in stations:

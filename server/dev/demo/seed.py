@@ -11,7 +11,7 @@ from beltround.accounts.access import AuthenticatedUser
 from beltround.accounts.models import Role, UserModel
 from beltround.accounts.passwords import hash_password
 from beltround.alerts.models import AlertRecipientModel
-from beltround.core.dates import get_start_of_today
+from beltround.core.dates import get_site_today
 from beltround.core.migrations import SERVER_DIRECTORY
 from beltround.core.settings import Settings
 from beltround.sites.models import SiteModel
@@ -61,7 +61,7 @@ def seed_demo_data_once(session: Session, settings: Settings) -> None:
     if session.scalar(select(UserModel.id).limit(1)):
         return
     mine = add_site(session, "Red Gorge Mine")
-    mine.observation_start_date = get_start_of_today(mine.timezone).date() - timedelta(HISTORY_DAYS)
+    mine.observation_start_date = get_site_today(mine.timezone) - timedelta(HISTORY_DAYS)
     quarry = add_site(session, "Saltbush Quarry", "Australia/Adelaide")
     users = _add_users(session, [mine, quarry])
     session.add_all(

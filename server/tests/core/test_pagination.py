@@ -3,6 +3,8 @@ from base64 import urlsafe_b64encode
 import pytest
 
 from tests.support.api import assert_problem
+from tests.support.idlers import ROLLER_KEY, log_fault
+from tests.support.records import submit_inspection
 
 INVALID_KEYS = [
     b"{}",
@@ -30,3 +32,21 @@ def test_rejects_invalid_list_parameter(planner, params):
 
 def test_empty_list_has_no_cursor(planner):
     assert planner.get("/events").json() == {"items": [], "nextCursor": None}
+
+
+@pytest.mark.parametrize(
+    "path",
+    [
+        "/events",
+        "/me/inspections",
+        "/rollers/{roller_id}/history",
+        "/sites/{site_id}/alert-recipients",
+        "/sites/{site_id}/stations",
+    ],
+)
+def test_pages_add_up_to_the_whole_list(admin, site, path):
+    for _ in range(2):
+        submit_inspection(admin)
+        log_fault(admin)
+    path = path.format(site_id=site.site_id, roller_id=site.roller_ids[ROLLER_KEY])
+    assert [item for [item] in admin.list_pages(path, limit=1)] == admin.list_items(path)

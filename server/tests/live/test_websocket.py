@@ -34,7 +34,7 @@ def build_message(entity, site, changed_id):
     return {"type": "changed", "entity": entity, "siteId": site_id, "ids": [str(changed_id)]}
 
 
-def assert_heard_nothing(websocket, database, site):
+def assert_no_earlier_message(websocket, database, site):
     """Changes arrive in commit order, so a later change to `site` must be the first message."""
     change_template(database, site, retire_template)
     assert websocket.receive_json() == build_message("bundle", site, site.site_id)
@@ -46,14 +46,14 @@ def assert_closed_as_unauthenticated(websocket):
     assert disconnect.value.code == 4401
 
 
-def test_planner_hears_of_a_new_inspection_and_its_event(technician, planner, site):
+def test_planner_is_notified_of_a_new_inspection_and_its_event(technician, planner, site):
     with connect_as(planner) as websocket:
         event = create_event(technician)
         assert websocket.receive_json() == build_message("event", site, event["id"])
         assert websocket.receive_json() == build_message("inspection", site, event["sourceId"])
 
 
-def test_technician_hears_when_their_event_changes(technician, planner, settings, site):
+def test_technician_is_notified_when_their_event_changes(technician, planner, settings, site):
     event = create_event(technician)
     with (
         start_client(settings) as second_client,
@@ -63,36 +63,36 @@ def test_technician_hears_when_their_event_changes(technician, planner, settings
         assert websocket.receive_json() == build_message("event", site, event["id"])
 
 
-def test_technician_hears_no_id_of_another_author(technician, second_technician, database, site):
+def test_technician_receives_no_id_of_another_author(technician, second_technician, database, site):
     with connect_as(technician) as websocket:
         submit_inspection(second_technician)
         assert websocket.receive_json() == build_message("inspection_status", site, site.site_id)
-        assert_heard_nothing(websocket, database, site)
+        assert_no_earlier_message(websocket, database, site)
 
 
-def test_technician_hears_that_another_authors_event_closed(technician, planner, site):
+def test_technician_is_notified_that_another_authors_event_closed(technician, planner, site):
     event = create_event(planner)
     with connect_as(technician) as websocket:
         planner.post(f"/events/{event['id']}/close", {"note": "Done"})
         assert websocket.receive_json() == build_message("inspection_status", site, site.site_id)
 
 
-def test_technician_hears_of_a_new_interval(technician, admin, site):
+def test_technician_is_notified_of_a_new_interval(technician, admin, site):
     with connect_as(technician) as websocket:
         admin.put(f"/templates/{site.template_id}/interval", {"intervalDays": 7})
         assert websocket.receive_json() == build_message("inspection_status", site, site.site_id)
 
 
-def test_planner_does_not_hear_of_another_site(technician, other_planner, database, other_site):
+def test_planner_is_not_notified_of_another_site(technician, other_planner, database, other_site):
     with connect_as(other_planner) as websocket:
         create_event(technician)
-        assert_heard_nothing(websocket, database, other_site)
+        assert_no_earlier_message(websocket, database, other_site)
 
 
 def test_rejected_record_announces_nothing(technician, planner, database, site):
     with connect_as(planner) as websocket:
         post_inspection(technician, build_answers("critical", photoIds=[str(uuid4())]))
-        assert_heard_nothing(websocket, database, site)
+        assert_no_earlier_message(websocket, database, site)
 
 
 def test_removed_site_applies_to_an_open_socket(technician, planner, other_site, database, run_sql):
@@ -101,7 +101,7 @@ def test_removed_site_applies_to_an_open_socket(technician, planner, other_site,
         run_sql(delete_memberships(planner.user))
         run_sql(add_membership(planner.user, other_site))
         create_event(technician)
-        assert_heard_nothing(websocket, database, other_site)
+        assert_no_earlier_message(websocket, database, other_site)
 
 
 def test_deactivation_closes_an_open_socket(technician, planner, run_sql):

@@ -1,6 +1,6 @@
 import pytest
 
-from beltround.core.dates import get_start_of_today
+from beltround.core.dates import get_site_today
 from tests.support.api import assert_problem, read_json
 from tests.support.records import post_inspection
 
@@ -14,7 +14,7 @@ def test_creator_belongs_to_the_new_site(admin):
 
 def test_observation_starts_today_in_the_site_timezone(admin):
     site = admin.post("/sites", SITE | {"timezone": "Pacific/Kiritimati"}).json()
-    today = get_start_of_today("Pacific/Kiritimati").date()
+    today = get_site_today("Pacific/Kiritimati")
     assert site["observationStartDate"] == today.isoformat()
 
 

@@ -1,11 +1,11 @@
 """Builds and sends logs for a test site's rollers, which were installed 300 days ago."""
 
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 from uuid import uuid4
 
 from sqlalchemy import func, update
 
-from beltround.core.dates import get_site_date
+from beltround.core.dates import get_site_today
 from beltround.sites.service import advance_revision
 from dev.factories import DEFAULT_TIMEZONE
 
@@ -15,7 +15,7 @@ LOGGED_AT = "2026-01-08T00:30:00Z"
 
 
 def get_past_date(age_days):
-    today = get_site_date(datetime.now(UTC), DEFAULT_TIMEZONE)
+    today = get_site_today(DEFAULT_TIMEZONE)
     return (today - timedelta(days=age_days)).isoformat()
 
 

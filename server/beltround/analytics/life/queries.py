@@ -42,9 +42,9 @@ def _add_ended_lives(session: Session, site: SiteModel, parts: dict[str, PartAge
         select(
             ReplacementModel.old_part_number,
             func.max(ReplacementModel.old_rated_life_days).label("rated_life_days"),
-            _collect("failure_ages", ReplacementModel.service_days, ~IS_PREVENTIVE),
-            _collect("preventive_ages", ReplacementModel.service_days, IS_PREVENTIVE),
-            _collect("entry_ages", entry_age, entry_age > 0),
+            _aggregate_ages("failure_ages", ReplacementModel.service_days, ~IS_PREVENTIVE),
+            _aggregate_ages("preventive_ages", ReplacementModel.service_days, IS_PREVENTIVE),
+            _aggregate_ages("entry_ages", entry_age, entry_age > 0),
         )
         .where(
             ReplacementModel.site_id == site.id,
@@ -72,9 +72,9 @@ def _add_fitted_rollers(
             site.id,
             RollerModel.part_number,
             func.max(RollerModel.rated_life_days).label("rated_life_days"),
-            _collect("running_ages", age, IS_IN_SERVICE & (age >= 0)),
-            _collect("archived_ages", age, ~IS_IN_SERVICE & (age >= 0)),
-            _collect("entry_ages", func.least(entry_age, age), (entry_age > 0) & (age >= 0)),
+            _aggregate_ages("running_ages", age, IS_IN_SERVICE & (age >= 0)),
+            _aggregate_ages("archived_ages", age, ~IS_IN_SERVICE & (age >= 0)),
+            _aggregate_ages("entry_ages", func.least(entry_age, age), (entry_age > 0) & (age >= 0)),
             func.count()
             .filter(IS_IN_SERVICE, RollerModel.installed_at.is_(None))
             .label("undated_count"),
@@ -93,7 +93,7 @@ def _subtract_dates(later: Any, earlier: SQLColumnExpression[Any]) -> SQLColumnE
     return type_coerce(later - earlier, Integer)
 
 
-def _collect(
+def _aggregate_ages(
     name: str, column: SQLColumnExpression[Any], condition: SQLColumnExpression[bool]
 ) -> Label[Any]:
     """Aggregate into an array, which is null when no row meets `condition`."""
