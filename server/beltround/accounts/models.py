@@ -1,6 +1,6 @@
 from enum import StrEnum, auto
 
-from sqlalchemy import CheckConstraint, ForeignKey, true
+from sqlalchemy import CheckConstraint, ForeignKey, false, true
 from sqlalchemy.orm import Mapped, mapped_column
 
 from beltround.core.database import Base, CreatedAt, PrimaryKey
@@ -23,6 +23,8 @@ class UserModel(Base):
     role: Mapped[Role]
     # Null until the user has set a password.
     password_hash: Mapped[str | None]
+    # Whether the current password was set through a link that only the mailbox of `email` received.
+    is_email_confirmed: Mapped[bool] = mapped_column(server_default=false())
     is_active: Mapped[bool] = mapped_column(server_default=true())
     created_at: Mapped[CreatedAt]
 

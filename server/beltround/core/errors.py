@@ -44,6 +44,7 @@ class ErrorCode(StrEnum):
     UNAVAILABLE = auto()
     CONVEYOR_CODE_IN_USE = auto()
     EMAIL_IN_USE = auto()
+    EMAIL_UNCONFIRMED = auto()
     EDIT_CONFLICT = auto()
     LAST_ADMIN = auto()
     USER_DEACTIVATED = auto()
@@ -101,6 +102,11 @@ ERROR_CATALOGUE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.UNAVAILABLE: (503, "The server is not available right now. Try again shortly."),
     ErrorCode.CONVEYOR_CODE_IN_USE: (409, "Another conveyor of this site has this code."),
     ErrorCode.EMAIL_IN_USE: (409, "Another account uses this email."),
+    ErrorCode.EMAIL_UNCONFIRMED: (
+        409,
+        "This email has an account that its owner has not confirmed. Ask them to set a password "
+        "with “Forgot your password?” on the sign-in page, then add them again.",
+    ),
     ErrorCode.EDIT_CONFLICT: (409, "Someone else has saved changes since you opened this."),
     ErrorCode.LAST_ADMIN: (409, "A site must keep at least one administrator."),
     ErrorCode.USER_DEACTIVATED: (409, "This user is deactivated. Reactivate them first."),

@@ -78,7 +78,9 @@ def test_new_password_ends_existing_sign_ins(client, technician, create_link_url
 
 def test_old_password_fails_while_a_new_one_is_being_saved(client, database, user):
     with database.sessions() as session:
-        set_password(session, session.get_one(UserModel, user.id), NEW_PASSWORD)
+        set_password(
+            session, session.get_one(UserModel, user.id), NEW_PASSWORD, is_email_confirmed=False
+        )
         with start_blocked_request(
             session, lambda: post_credentials(client, user.email, user.password)
         ) as sign_in:

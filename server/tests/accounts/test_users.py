@@ -62,7 +62,8 @@ def test_cannot_invite_to_a_site_of_another_admin(admin, other_site):
     assert_problem(post_invitation(admin, siteIds=[other_site.site_id]), 404, "not_found")
 
 
-def test_existing_account_joins_unchanged_and_without_a_link(other_admin, technician):
+def test_existing_account_joins_unchanged_and_without_a_link(other_admin, technician, run_sql):
+    run_sql(update_user(technician.user, is_email_confirmed=True))
     invitation = invite_user(other_admin, email=technician.user.email, name="Renamed")
     assert (invitation["user"]["name"], invitation["passwordLink"]) == ("Test Technician", None)
     assert len(technician.get("/me").json()["siteIds"]) == 2

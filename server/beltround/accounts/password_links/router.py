@@ -4,10 +4,9 @@ from typing import Annotated
 
 from fastapi import APIRouter, Form, Request, Response
 
-from beltround.accounts.models import UserModel
 from beltround.accounts.password_links import service
 from beltround.accounts.password_links.content import format_lifetime
-from beltround.accounts.password_links.models import LinkPurpose
+from beltround.accounts.password_links.models import LinkPurpose, PasswordLinkModel
 from beltround.accounts.passwords import MIN_PASSWORD_LENGTH, find_password_problem
 from beltround.core.contacts import TypedEmail
 from beltround.core.dependencies import DatabaseDep, SettingsDep
@@ -40,8 +39,8 @@ def request_password_link(
 def show_password_form(settings: SettingsDep, database: DatabaseDep, token: str = "") -> Response:
     """Leaves the link usable, because mail scanners open links before their reader does."""
     with database.sessions.begin() as session:
-        user = service.authenticate_link(session, settings, token)
-    return _render_password_form(user, error=None)
+        link = service.authenticate_link(session, settings, token)
+        return _render_password_form(link, error=None)
 
 
 @router.post("/set")
@@ -54,20 +53,20 @@ def set_password(
 ) -> Response:
     error = find_password_problem(password, confirmation)
     with database.sessions.begin() as session:
-        user = service.authenticate_link(session, settings, token)
-        if user is None or error:
-            return _render_password_form(user, error)
-        service.set_password(session, user, password)
-    return render_page("password_saved.html", user=user)
+        link = service.authenticate_link(session, settings, token)
+        if link is None or error:
+            return _render_password_form(link, error)
+        service.set_password(session, link.user, password, is_email_confirmed=link.is_email_only)
+    return render_page("password_saved.html", user=link.user)
 
 
-def _render_password_form(user: UserModel | None, error: str | None) -> Response:
-    if user is None:
+def _render_password_form(link: PasswordLinkModel | None, error: str | None) -> Response:
+    if link is None:
         return render_page("password_link_invalid.html", status=410)
     return render_page(
         "password_set.html",
         status=400 if error else 200,
-        user=user,
+        user=link.user,
         error=error,
         min_length=MIN_PASSWORD_LENGTH,
     )

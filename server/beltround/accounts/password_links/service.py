@@ -1,9 +1,10 @@
+from collections.abc import Collection
 from datetime import UTC, datetime, timedelta
 
-from sqlalchemy import func, select, update
+from sqlalchemy import ColumnElement, func, select, update
 from sqlalchemy.orm import Session
 
-from beltround.accounts.models import UserModel
+from beltround.accounts.models import SiteMembershipModel, UserModel
 from beltround.accounts.oauth.store import revoke_user_families
 from beltround.accounts.password_links.models import LinkPurpose, PasswordLinkModel
 from beltround.accounts.password_links.tokens import decode_link_id
@@ -44,10 +45,26 @@ def schedule_link_email(session: Session, link: PasswordLinkModel) -> None:
 
 
 def revoke_links(session: Session, user_id: int) -> None:
+    _revoke_matching_links(session, PasswordLinkModel.user_id == user_id)
+
+
+def revoke_shown_links(session: Session, admin_id: int, site_ids: Collection[int]) -> None:
+    """Revoke the links that were shown to `admin_id` and belong to members of `site_ids`."""
+    member_ids = select(SiteMembershipModel.user_id).where(
+        SiteMembershipModel.site_id.in_(site_ids)
+    )
+    _revoke_matching_links(
+        session,
+        PasswordLinkModel.shown_to_id == admin_id,
+        PasswordLinkModel.user_id.in_(member_ids),
+    )
+
+
+def _revoke_matching_links(session: Session, *filters: ColumnElement[bool]) -> None:
     """Also stops the retries of their emails."""
     link_ids = session.scalars(
         update(PasswordLinkModel)
-        .where(PasswordLinkModel.user_id == user_id, PasswordLinkModel.revoked_at.is_(None))
+        .where(*filters, PasswordLinkModel.revoked_at.is_(None))
         .values(revoked_at=func.now())
         .returning(PasswordLinkModel.id)
     ).all()
@@ -65,7 +82,7 @@ def invalidate_links_for_new_site(session: Session, user: UserModel) -> None:
     A user who has no password yet gets a new invitation, by email only.
     """
     if user.password_hash is None and user.is_active:
-        schedule_link_email(session, replace_links(session, user))
+        _send_by_email_only(session, replace_links(session, user))
     else:
         revoke_links(session, user.id)
 
@@ -85,11 +102,11 @@ def request_forgotten_password_link(session: Session, email: str) -> None:
         PasswordLinkModel.created_at > func.now() - timedelta(hours=1),
     )
     if count_rows(session, recent_links) < MAX_FORGOTTEN_PASSWORD_LINKS_PER_HOUR:
-        schedule_link_email(session, _create_link(session, user, LinkPurpose.FORGOTTEN_PASSWORD))
+        _send_by_email_only(session, _create_link(session, user, LinkPurpose.FORGOTTEN_PASSWORD))
 
 
-def authenticate_link(session: Session, settings: Settings, token: str) -> UserModel | None:
-    """Return the user of a usable link, locked, so that concurrent uses succeed only once."""
+def authenticate_link(session: Session, settings: Settings, token: str) -> PasswordLinkModel | None:
+    """Return a usable link with its user locked, so that concurrent uses succeed only once."""
     link_id = decode_link_id(settings, token)
     link = session.get(PasswordLinkModel, link_id) if link_id else None
     if link is None:
@@ -97,15 +114,23 @@ def authenticate_link(session: Session, settings: Settings, token: str) -> UserM
     user = session.get_one(UserModel, link.user_id, with_for_update={"key_share": True})
     session.refresh(link)
     is_usable = link.revoked_at is None and link.expires_at > datetime.now(UTC) and user.is_active
-    return user if is_usable else None
+    return link if is_usable else None
 
 
-def set_password(session: Session, user: UserModel, password: str) -> None:
+def set_password(
+    session: Session, user: UserModel, password: str, *, is_email_confirmed: bool
+) -> None:
     """Also ends the user's sign-ins, links and sign-in throttle."""
     user.password_hash = hash_password(password)
+    user.is_email_confirmed = is_email_confirmed
     revoke_links(session, user.id)
     revoke_user_families(session, user.id)
     delete_sign_in_failures(session, user.email)
+
+
+def _send_by_email_only(session: Session, link: PasswordLinkModel) -> None:
+    link.is_email_only = True
+    schedule_link_email(session, link)
 
 
 def _create_link(session: Session, user: UserModel, purpose: LinkPurpose) -> PasswordLinkModel:

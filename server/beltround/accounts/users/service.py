@@ -2,11 +2,12 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.accounts.models import SiteMembershipModel, UserModel
+from beltround.accounts.models import Role, SiteMembershipModel, UserModel
 from beltround.accounts.oauth.store import revoke_user_families
 from beltround.accounts.password_links import service as links
 from beltround.accounts.password_links.tokens import build_link_url
 from beltround.accounts.users import memberships
+from beltround.accounts.users.joining import prepare_for_new_site
 from beltround.accounts.users.queries import load_user
 from beltround.accounts.users.schemas import (
     Invitation,
@@ -38,7 +39,7 @@ def invite_user(
     session.add(user)
     session.flush()
     memberships.add_memberships(session, admin, user.id, {site_id, *body.site_ids})
-    link = _send_link(session, settings, user)
+    link = _send_link(session, settings, admin, user)
     return Invitation(user=load_user(session, admin, user.id), password_link=link)
 
 
@@ -49,9 +50,12 @@ def update_user(
     if body.details:
         _require_manageable(session, admin, user)
         _apply_details(session, user, body.details, get_site(session, admin, site_id).timezone)
-    if set(body.site_ids).difference(load_user(session, admin, user_id).site_ids):
-        links.invalidate_links_for_new_site(session, user)
+    previous_site_ids = set(load_user(session, admin, user_id).site_ids)
+    if admin.site_ids.intersection(body.site_ids) - previous_site_ids:
+        prepare_for_new_site(session, admin, user)
     memberships.replace_memberships(session, admin, user_id, body.site_ids)
+    administered_site_ids = body.site_ids if user.role is Role.ADMIN else []
+    links.revoke_shown_links(session, user_id, previous_site_ids.difference(administered_site_ids))
     memberships.require_remaining_admins(session, admin.site_ids)
     return load_user(session, admin, user_id)
 
@@ -66,6 +70,7 @@ def set_user_active(
         # Otherwise reactivation would revive the sign-in of a lost phone.
         revoke_user_families(session, user_id)
         links.revoke_links(session, user_id)
+        links.revoke_shown_links(session, user_id, admin.site_ids)
         memberships.require_remaining_admins(session, admin.site_ids)
     return load_user(session, admin, user_id)
 
@@ -77,7 +82,7 @@ def send_password_link(
     _require_manageable(session, admin, user)
     if not user.is_active:
         raise ApiError(ErrorCode.USER_DEACTIVATED)
-    return _send_link(session, settings, user)
+    return _send_link(session, settings, admin, user)
 
 
 def _add_existing_user(
@@ -89,8 +94,10 @@ def _add_existing_user(
     if user.role is not body.role:
         detail = f"This email already has an account as {user.role}. Choose that role to add it."
         raise ApiError(ErrorCode.EMAIL_IN_USE, detail)
+    # The lock keeps a link from setting a password between the check and the revocation.
+    session.refresh(user, with_for_update={"key_share": True})
+    prepare_for_new_site(session, admin, user)
     memberships.add_memberships(session, admin, user.id, {site_id, *body.site_ids})
-    links.invalidate_links_for_new_site(session, user)
     return Invitation(user=load_user(session, admin, user.id), password_link=None)
 
 
@@ -114,11 +121,15 @@ def _apply_details(session: Session, user: UserModel, details: UserDetails, time
         if find_user_by_email(session, email):
             raise ApiError(ErrorCode.EMAIL_IN_USE)
         links.revoke_links(session, user.id)
+        user.is_email_confirmed = False
     user.phone = parse_phone(details.phone, timezone, stored_phone=user.phone)
     user.name, user.email, user.role = details.name, email, details.role
 
 
-def _send_link(session: Session, settings: Settings, user: UserModel) -> PasswordLink:
+def _send_link(
+    session: Session, settings: Settings, admin: AuthenticatedUser, user: UserModel
+) -> PasswordLink:
     link = links.replace_links(session, user)
+    link.shown_to_id = admin.id
     links.schedule_link_email(session, link)
     return PasswordLink(url=build_link_url(settings, link.id), expires_at=link.expires_at)
