@@ -42,6 +42,7 @@ class ErrorCode(StrEnum):
     REGISTER_INVALID = auto()
     INTERNAL_ERROR = auto()
     UNAVAILABLE = auto()
+    SITE_BUSY = auto()
     CONVEYOR_CODE_IN_USE = auto()
     EMAIL_IN_USE = auto()
     EMAIL_UNCONFIRMED = auto()
@@ -100,6 +101,7 @@ ERROR_CATALOGUE: dict[ErrorCode, tuple[int, str]] = {
     ErrorCode.REGISTER_INVALID: (422, "Some rows of this file have errors."),
     ErrorCode.INTERNAL_ERROR: (500, "Something went wrong on the server. Try again shortly."),
     ErrorCode.UNAVAILABLE: (503, "The server is not available right now. Try again shortly."),
+    ErrorCode.SITE_BUSY: (503, "The register is being updated. Try again shortly."),
     ErrorCode.CONVEYOR_CODE_IN_USE: (409, "Another conveyor of this site has this code."),
     ErrorCode.EMAIL_IN_USE: (409, "Another account uses this email."),
     ErrorCode.EMAIL_UNCONFIRMED: (

@@ -19,25 +19,26 @@ from beltround.idlers.log_schemas import (
     RollerLogPage,
 )
 from beltround.idlers.replacements import submit_replacement
+from beltround.sites.lock_timeout import limit_lock_wait
 
 router = APIRouter(tags=["idlers"])
 
 
 @router.post("/faults", **describe_idempotent_route(FaultLog))
 def create_fault(body: FaultCreate, caller: CallerDep) -> Response:
-    with caller.begin() as (session, user):
+    with caller.begin() as (session, user), limit_lock_wait(session):
         return submit_fault(session, user, body, datetime.now(UTC)).build_response()
 
 
 @router.post("/fault-clearances", **describe_idempotent_route(FaultClearance))
 def create_fault_clearance(body: FaultClearanceCreate, caller: CallerDep) -> Response:
-    with caller.begin() as (session, user):
+    with caller.begin() as (session, user), limit_lock_wait(session):
         return submit_clearance(session, user, body, datetime.now(UTC)).build_response()
 
 
 @router.post("/replacements", **describe_idempotent_route(ReplacementLog))
 def create_replacement(body: ReplacementCreate, caller: CallerDep) -> Response:
-    with caller.begin() as (session, user):
+    with caller.begin() as (session, user), limit_lock_wait(session):
         return submit_replacement(session, user, body, datetime.now(UTC)).build_response()
 
 

@@ -8,6 +8,8 @@ from beltround.alerts.delivery import MAX_ATTEMPT_COUNT, claim_due_deliveries, g
 from beltround.alerts.models import AlertDeliveryModel, AlertRecipientModel
 from tests.support.api import run_in_parallel
 from tests.support.environment import find_unused_port, wait_until
+from tests.support.idlers import build_fault
+from tests.support.locks import hold_site_lock
 from tests.support.records import create_event
 
 MAKE_ALL_DUE = update(AlertDeliveryModel).values(next_attempt_at=func.now())
@@ -172,3 +174,23 @@ def test_success_is_recorded_after_a_database_outage(get_event, deliver_alerts, 
     monkeypatch.setattr("beltround.alerts.delivery.publish_event_change", fail_once)
     deliver_alerts()
     assert get_progress(get_event()) == ("sent", 8, True)
+
+
+def test_critical_fault_sent_during_an_import_is_alerted_once_after_its_retry(
+    technician, site, database, deliver_alerts, assert_each_contact_alerted_once
+):
+    fault = build_fault(site, severity="critical")
+    with hold_site_lock(database, site):
+        assert technician.post("/faults", fault).status_code == 503
+    assert technician.post("/faults", fault).status_code == 201
+    deliver_alerts()
+    assert_each_contact_alerted_once()
+
+
+def test_critical_inspection_is_alerted_while_an_import_runs(
+    technician, site, database, deliver_alerts, assert_each_contact_alerted_once
+):
+    with hold_site_lock(database, site):
+        create_event(technician, "critical")
+        deliver_alerts()
+    assert_each_contact_alerted_once()

@@ -1,8 +1,12 @@
 """What faults, clearances and replacements have in common."""
 
 import pytest
+from sqlalchemy import text
+from sqlalchemy.orm import Session
 
 from beltround.idlers.models import RollerModel
+from beltround.sites.lock_timeout import limit_lock_wait
+from beltround.sites.service import lock_site
 from tests.support.administration import archive_conveyor, delete_memberships
 from tests.support.api import assert_problem, run_in_parallel
 from tests.support.idlers import (
@@ -16,6 +20,7 @@ from tests.support.idlers import (
     log_replacement,
     set_archived,
 )
+from tests.support.locks import hold_site_lock, start_blocked_request
 
 BUILDERS = {
     "/faults": build_fault,
@@ -74,6 +79,47 @@ def test_accepts_an_archived_roller_and_conveyor(technician, site, path, body, d
     set_archived(database, site, RollerModel, body["rollerId"])
     run_sql(archive_conveyor(site))
     assert technician.post(path, body).status_code == 201
+
+
+def test_answers_503_while_the_site_stays_locked(technician, site, path, body, database):
+    with hold_site_lock(database, site):
+        assert_problem(technician.post(path, body), 503, "site_busy")
+
+
+def test_accepts_a_resend_after_a_lock_timeout(technician, site, path, body, database):
+    with hold_site_lock(database, site):
+        technician.post(path, body)
+    assert technician.post(path, body).status_code == 201
+
+
+def test_waits_for_a_lock_that_is_released_in_time(technician, site, path, body, database):
+    with database.sessions() as session:
+        lock_site(session, site.site_id)
+        with start_blocked_request(session, lambda: technician.post(path, body)) as request:
+            assert not request.done()
+    assert request.result().status_code == 201
+
+
+def test_logs_of_a_locked_site_release_the_pool_for_other_sites(
+    technician, other_planner, site, database, settings
+):
+    def post_fault():
+        return technician.post("/faults", build_fault(site))
+
+    with hold_site_lock(database, site):
+        *responses, other_site_response = run_in_parallel(
+            *[post_fault] * settings.database_pool_size,
+            lambda: other_planner.get("/me"),
+        )
+    assert {response.json()["code"] for response in responses} == {"site_busy"}
+    assert other_site_response.status_code == 200
+
+
+def test_lock_timeout_ends_with_its_transaction(database):
+    with database.engine.connect() as connection:
+        with Session(connection) as session, session.begin(), limit_lock_wait(session):
+            assert session.scalar(text("SHOW lock_timeout")) == "3s"
+        assert connection.scalar(text("SHOW lock_timeout")) == "0"
 
 
 def test_history_pages_every_kind_newest_first(technician, second_technician, site):

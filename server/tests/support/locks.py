@@ -2,14 +2,28 @@
 
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import contextmanager
+from unittest.mock import patch
 
 from sqlalchemy import text
 
+from beltround.sites import lock_timeout
+from beltround.sites.service import lock_site
 from tests.support.environment import wait_until
 
 _IS_BLOCKING = text("""
     SELECT EXISTS (SELECT FROM pg_locks WHERE pg_backend_pid() = ANY (pg_blocking_pids(pid)))
 """)
+
+
+@contextmanager
+def hold_site_lock(database, site):
+    """Hold the lock that an import or change-out takes, with a shortened timeout for requests."""
+    with (
+        patch.object(lock_timeout, "LOCK_TIMEOUT_MILLISECONDS", 200),
+        database.sessions.begin() as session,
+    ):
+        lock_site(session, site.site_id)
+        yield
 
 
 @contextmanager
