@@ -28,6 +28,14 @@ test('records only the ticked rollers as replaced', async ({ portal, site }) => 
   expect(items.map((event) => event.station.code)).toEqual(['C-0001']);
 });
 
+test('shows the next user of the tab none of the ticks', async ({ portal, site }) => {
+  await portal.getField(FIRST_ROLLER).check();
+  await portal.click('Sign out');
+  await portal.signIn(site.users.secondPlanner);
+  await portal.openSection('Change-out list');
+  await expect(portal.getField(FIRST_ROLLER)).not.toBeChecked();
+});
+
 test('stores nothing twice when a response is lost', async ({ portal, site }) => {
   await portal.page.route(
     '**/change-outs',
