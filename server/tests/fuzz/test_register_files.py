@@ -4,6 +4,7 @@ from io import BytesIO
 from zipfile import ZipFile
 
 import hypothesis
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
@@ -90,6 +91,8 @@ def test_damaged_archive(admin, content):
     assert_imported_or_refused(admin, content)
 
 
+# openpyxl warns about the damaged parts that it skips.
+@pytest.mark.filterwarnings("ignore::UserWarning:openpyxl")
 @more_examples
 @given(content=generate_workbooks_with_a_changed_xml_value())
 def test_damaged_workbook_xml(admin, content):

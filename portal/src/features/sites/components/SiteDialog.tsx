@@ -15,7 +15,7 @@ import { formatTimezone } from '../timezones';
 /** Edits `site`, or creates one and opens its set-up guide. */
 export function SiteDialog({ site, onClose }: { site?: Site; onClose: () => void }) {
   const navigate = useNavigate();
-  const { data: timezones = [], error: timezonesError } = useQuery(timezonesQuery);
+  const { data: timezones = [], error: timezonesError, isPending } = useQuery(timezonesQuery);
   const form = useForm({
     initialValues: {
       name: site?.name ?? '',
@@ -50,6 +50,9 @@ export function SiteDialog({ site, onClose }: { site?: Site; onClose: () => void
     >
       <TextInput label="Name" maxLength={100} data-autofocus {...form.getInputProps('name')} />
       <Select
+        // Select overwrites the typed text when its options arrive, so it takes input only then.
+        key={String(isPending)}
+        disabled={isPending}
         label="Timezone"
         placeholder="Search by city or country"
         description="Sets the times that everyone sees, and the country of local phone numbers."
