@@ -98,3 +98,10 @@ test('a technician follows the status of an event that they raised', async ({ ph
 
   await expect(phone.getText('Acknowledged')).toBeVisible();
 });
+
+test('a filter’s menu lies within the screen', async ({ phone, site }) => {
+  await openEvents(phone, site.users.planner);
+  await phone.tap(/^Status/);
+
+  await expect(phone.page.getByRole('menu')).toBeInViewport({ ratio: 1 });
+});

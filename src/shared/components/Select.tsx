@@ -93,8 +93,8 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
     <View style={styles.anchor}>
       <Dropdown
         ref={dropdownRef}
-        // A modal list: one that hangs below its trigger can run off a narrow screen.
-        mode="modal"
+        // The only mode in which the menu's parent fills the window on every device.
+        mode="auto"
         data={data}
         labelField="label"
         valueField="value"
@@ -151,7 +151,7 @@ const styles = StyleSheet.create({
   // Dropdown does not open if its measured width is under 1 dp, which 1 dp can be in whole pixels.
   hidden: { position: 'absolute', top: 0, left: 0, width: 4, height: 1 },
   noDisplay: { display: 'none' },
-  // Positioned here, because Dropdown ignores `mode` on tablets and on low-density phones.
+  // Positioned here, because a menu that hangs below its trigger can run off a narrow screen.
   menu: {
     position: 'absolute',
     borderWidth: 0,
