@@ -75,6 +75,8 @@ def _apply_input(site: SiteModel, body: SiteInput) -> None:
     if body.high_rate_threshold:
         site.high_rate_threshold = body.high_rate_threshold
     if start_date := body.observation_start_date:
-        if start_date > get_site_today(body.timezone):
+        today = get_site_today(body.timezone)
+        # A move to a timezone further west can put the stored date a day ahead.
+        if start_date > today and start_date != site.observation_start_date:
             raise ApiError(ErrorCode.INVALID_INPUT, "The start of records cannot be in the future.")
-        site.observation_start_date = start_date
+        site.observation_start_date = min(start_date, today)

@@ -75,3 +75,10 @@ def test_setup_progress_counts_only_what_is_in_use(admin, site):
     progress = admin.get(f"/sites/{site.site_id}/setup-progress").json()
     expected = {"conveyorCount": 1, "templateCount": 0, "technicianCount": 1, "recipientCount": 4}
     assert progress.items() >= expected.items()
+
+
+def test_moving_west_brings_the_start_of_records_back_to_today(admin):
+    # 25 hours apart, so their dates differ at any time of day.
+    site = read_json(admin.post("/sites", SITE | {"timezone": "Pacific/Kiritimati"}), 201)
+    moved = read_json(admin.put(f"/sites/{site['id']}", site | {"timezone": "Pacific/Pago_Pago"}))
+    assert moved["observationStartDate"] == get_site_today("Pacific/Pago_Pago").isoformat()
