@@ -55,8 +55,7 @@ export interface StationDetail extends StationSnapshot {
 }
 
 async function listOpenFaults(queries: Queries, siteId: string): Promise<StationFault[]> {
-  const revision = (await getBundleRevision(queries, siteId)) ?? 0;
-  return selectOpenFaults(await listEffectiveLogs(queries, siteId, revision));
+  return selectOpenFaults(await listEffectiveLogs(queries, siteId));
 }
 
 /** Null until the site's first bundle has been stored. */
@@ -99,9 +98,8 @@ export async function loadStationStates(
     queries,
     stations.map(({ id }) => id),
   );
-  const revision = (await getBundleRevision(queries, siteId)) ?? 0;
   const rollerIds = rollers.map(({ id }) => id);
-  const logs = await listEffectiveLogs(queries, siteId, revision, rollerIds);
+  const logs = await listEffectiveLogs(queries, siteId, rollerIds);
   const needsCatalogue = selectPendingReplacements(logs).length > 0;
   const catalogue = needsCatalogue ? await listParts(queries, siteId) : [];
   const states = rollers

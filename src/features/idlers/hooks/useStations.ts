@@ -2,8 +2,8 @@ import type { StationFilter } from '../../../navigation/routes';
 import {
   countStations,
   listStations,
-  searchStations,
 } from '../../../shared/database/repositories/stationRepository';
+import { searchStations } from '../../../shared/database/repositories/stationSearchRepository';
 import { rollerLogs, siteBundles, syncQueue } from '../../../shared/database/schema';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import {

@@ -23,6 +23,7 @@ import {
   type RollerLogRow,
   rollerLogs,
   rollers,
+  siteBundles,
   type StationRow,
   stations,
   syncQueue,
@@ -83,16 +84,20 @@ export function listRollerLogs(queries: Queries, rollerId: string): Promise<Stor
 }
 
 /**
- * The logs that decide what rollers show: open faults, and logs newer than `bundleRevision`.
+ * The logs that decide what rollers show: open faults, and logs newer than the stored bundle.
  * Oldest first, without rejected ones. Without `rollerIds`, those of the whole site.
  */
 export function listEffectiveLogs(
   queries: Queries,
   siteId: string,
-  bundleRevision: number,
   rollerIds?: string[],
 ): Promise<(EffectiveLog & { station: StationRow })[]> {
   const { revision } = rollerLogs;
+  const storedRevision = queries
+    .select({ revision: siteBundles.revision })
+    .from(siteBundles)
+    .where(eq(siteBundles.siteId, siteId));
+  const bundleRevision = sql`coalesce(${storedRevision}, 0)`;
   const matchSite = (condition: SQL) => and(eq(rollerLogs.siteId, siteId), condition);
   const rejectedIds = queries
     .select({ id: syncQueue.recordId })

@@ -1,7 +1,6 @@
-import { and, asc, count, desc, eq, inArray, lt, max, or, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, inArray, lt, max, sql } from 'drizzle-orm';
 
 import type { StationPosition } from '../../api/types';
-import { getStationKeys } from '../../rules/stationCodes';
 import { matchIds } from '../bulkWrite';
 import type { Queries } from '../Database';
 import { type RollerRow, rollers, type StationRow, stations } from '../schema';
@@ -86,37 +85,6 @@ export async function findAdjacentStation(
     .orderBy(...WALKING_ORDER.map(direction === 'next' ? asc : desc))
     .limit(1);
   return row ?? null;
-}
-
-/** Ranked: the same code, the same number, codes that start with `input`, codes that contain it. */
-export async function searchStations(
-  queries: Queries,
-  conveyorId: string,
-  input: string,
-  limit: number,
-): Promise<StationRow[]> {
-  const { compactCode, shortCode } = getStationKeys(input);
-  if (compactCode === '') return [];
-  const compactIndex = sql`instr(${stations.compactCode}, ${compactCode})`;
-  const shortIndex = sql`instr(${stations.shortCode}, ${shortCode})`;
-  const withoutLetterPrefix = sql`ltrim(${stations.shortCode}, 'abcdefghijklmnopqrstuvwxyz')`;
-  const rank = sql`case
-    when ${stations.compactCode} = ${compactCode} then 0
-    when ${shortCode} in (${stations.shortCode}, ${withoutLetterPrefix}) then 1
-    when ${compactIndex} = 1 then 2
-    when ${shortIndex} = 1 or instr(${withoutLetterPrefix}, ${shortCode}) = 1 then 3
-    else 4 end`;
-  const matchingIds = queries
-    .select({ id: stations.id })
-    .from(stations)
-    .where(and(matchScope({ conveyorId }), or(compactIndex, shortIndex)))
-    .orderBy(rank, stations.sortKey)
-    .limit(limit);
-  return queries
-    .select()
-    .from(stations)
-    .where(inArray(stations.id, matchingIds))
-    .orderBy(rank, stations.sortKey);
 }
 
 export function listRollers(queries: Queries, stationIds: string[]): Promise<RollerRow[]> {
