@@ -31,7 +31,7 @@ interface SelectProps<Value extends string> {
   /** The control that opens the list. Dropdown's own has no role and no pressed state. */
   renderTrigger: (open: () => void) => ReactNode;
   /** A field above the list, from which the caller derives `options`. */
-  search?: { field: ReactElement; emptyMessage: string };
+  search?: { field: ReactElement; emptyMessage: string; onClose: () => void };
 }
 
 const OptionRow = memo(function OptionRow({
@@ -120,6 +120,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         ]}
         dropdownPosition="bottom"
         search={search !== undefined}
+        onBlur={search?.onClose}
         renderInputSearch={search && (() => search.field)}
         flatListProps={{
           role: 'menu',

@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 
@@ -39,29 +39,42 @@ function buildOption(station: StationState, hasGlyph: boolean): SelectOption<str
   };
 }
 
-export function StationSearch({
-  conveyor,
-  onSelect,
-  isCompact,
-  renderTrigger,
-}: StationSearchProps) {
+export function StationSearch(props: StationSearchProps) {
+  const { t } = useTranslation('translation', { keyPrefix: 'idlers.search' });
+  const { id, code } = props.conveyor;
+  const [input, setInput] = useState('');
+  const { data: stations, error, isPlaceholderData } = useStationSearch(id, input);
+  const hasNoMatch = input.trim() !== '' && !isPlaceholderData && stations?.length === 0;
+  const emptyMessage = hasNoMatch ? t('noMatch', { code, input }) : t('hint');
+  return (
+    <SearchMenu
+      {...props}
+      stations={stations}
+      emptyMessage={error ? describeError(error) : emptyMessage}
+      onChangeInput={setInput}
+    />
+  );
+}
+
+interface SearchMenuProps extends StationSearchProps {
+  stations: StationState[] | undefined;
+  emptyMessage: string;
+  onChangeInput: (input: string) => void;
+}
+
+/** Memoised, with an uncontrolled field, so that a keystroke redraws nothing until its results. */
+const SearchMenu = memo(function SearchMenu(props: SearchMenuProps) {
+  const { conveyor, stations, emptyMessage, isCompact, renderTrigger, onChangeInput } = props;
   const { t } = useTranslation('translation', { keyPrefix: 'idlers.search' });
   const { isStacked } = useTextLayout();
-  const [input, setInput] = useState('');
-  const { data: stations, error, isPlaceholderData } = useStationSearch(conveyor.id, input);
-  // Memoised, so that a keystroke does not redraw the previous results before the new ones.
   const options = useMemo(
     () => (stations ?? []).map((station) => buildOption(station, !isStacked)),
     [stations, isStacked],
   );
-  const { code } = conveyor;
-  const hasSearched = input.trim() !== '' && !isPlaceholderData;
-  const emptyMessage = hasSearched ? t('noMatch', { code, input }) : t('hint');
 
   function selectStation(stationId: string) {
     const station = stations?.find(({ id }) => id === stationId);
-    setInput('');
-    if (station) onSelect(station);
+    if (station) props.onSelect(station);
   }
 
   const field = (
@@ -76,8 +89,7 @@ export function StationSearch({
         autoCorrect={false}
         returnKeyType="search"
         maxLength={MAX_INPUT_LENGTH}
-        value={input}
-        onChangeText={setInput}
+        onChangeText={onChangeInput}
         style={styles.input}
       />
     </View>
@@ -85,9 +97,9 @@ export function StationSearch({
 
   return (
     <Select
-      label={t('title', { code })}
+      label={t('title', { code: conveyor.code })}
       value={null}
-      search={{ field, emptyMessage: error ? describeError(error) : emptyMessage }}
+      search={{ field, emptyMessage, onClose: () => onChangeInput('') }}
       options={options}
       onChange={selectStation}
       renderTrigger={(open) =>
@@ -104,7 +116,7 @@ export function StationSearch({
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   openField: { margin: spacing.md, paddingVertical: 0, borderColor: colors.primary },
