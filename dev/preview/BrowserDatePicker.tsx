@@ -9,7 +9,8 @@ const style = {
   fontSize: spacing.lg,
 };
 
-export function BrowserDatePicker({ label, value, maximumDate, onPick }: DatePickerProps) {
+export function BrowserDatePicker(props: DatePickerProps) {
+  const { label, value, maximumDate, onPick, onClose } = props;
   return (
     <input
       type="date"
@@ -18,8 +19,12 @@ export function BrowserDatePicker({ label, value, maximumDate, onPick }: DatePic
       defaultValue={value}
       min="1900-01-01"
       max={maximumDate}
-      // While a year is being typed, the value is out of range.
-      onChange={({ target }) => target.value && target.validity.valid && onPick(target.value)}
+      onChange={({ target }) => {
+        // While a year is being typed, the value is out of range.
+        if (!target.value || !target.validity.valid) return;
+        onPick(target.value);
+        onClose();
+      }}
       style={style}
     />
   );

@@ -87,8 +87,10 @@ export interface DatePickerProps {
   label: string;
   value: string;
   maximumDate: string;
+  /** A calendar that is shown in place calls this for each change, and stays open. */
   onPick: (date: string) => void;
-  onDismiss: () => void;
+  /** A dialog calls this when it has closed, with or without a pick. */
+  onClose: () => void;
 }
 
 export interface ScannerViewProps {
@@ -123,7 +125,7 @@ export interface DeviceServices {
   location: LocationProvider;
   network: Network;
   systemUi: SystemUi;
-  /** Open while it is mounted: in place, or as a dialog. Unmount it after either callback. */
+  /** Open while it is mounted: in place, or as a dialog. Unmount it after `onClose`. */
   DatePicker: ComponentType<DatePickerProps>;
   scanner: Scanner;
   links: Links;

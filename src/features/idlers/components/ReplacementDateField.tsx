@@ -40,11 +40,8 @@ export function ReplacementDateField({ plan, today, onChange }: ReplacementDateF
           label={t('idlers.replacement.datePicker')}
           value={replacedAt}
           maximumDate={today}
-          onPick={(date) => {
-            setIsOpen(false);
-            onChange(date);
-          }}
-          onDismiss={() => setIsOpen(false)}
+          onPick={onChange}
+          onClose={() => setIsOpen(false)}
         />
       )}
       {dateError && (

@@ -17,8 +17,9 @@ const nativePicker = jest.mocked(
 function openPicker() {
   const props = { label: 'Date', value: '2027-01-08', maximumDate: '2027-01-10' };
   const onPick = jest.fn();
-  render(<ExpoDatePicker {...props} onPick={onPick} onDismiss={jest.fn()} />);
-  return { onPick, nativeProps: nativePicker.mock.lastCall![0] };
+  const onClose = jest.fn();
+  render(<ExpoDatePicker {...props} onPick={onPick} onClose={onClose} />);
+  return { onPick, onClose, nativeProps: nativePicker.mock.lastCall![0] };
 }
 
 it('opens on the given day, and allows all of the last day', () => {
@@ -31,4 +32,10 @@ it.each([0, 23])('reports the day that was picked at %i:30', (hour) => {
   const { onPick, nativeProps } = openPicker();
   nativeProps.onValueChange({}, new Date(2027, 0, 9, hour, 30));
   expect(onPick).toHaveBeenCalledWith('2027-01-09');
+});
+
+it('closes after a pick on Android, and stays open on iOS, where a wheel’s turn is a pick', () => {
+  const { onClose, nativeProps } = openPicker();
+  nativeProps.onValueChange({}, new Date(2026, 11, 8, 12));
+  expect(onClose).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
 });

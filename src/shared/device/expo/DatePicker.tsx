@@ -8,23 +8,33 @@ import { CALENDAR_DATE_FORMAT } from '../../utils/dates';
 import type { DatePickerProps } from '../DeviceServices';
 
 /** The picker shows the phone's own timezone, so dates go in and come out in that one. */
-function getPickerProps({ value, maximumDate, onPick, onDismiss }: DatePickerProps) {
+function getPickerProps({ value, maximumDate, onPick }: DatePickerProps) {
   return {
     mode: 'date' as const,
     // Noon, because some zones skip midnight when daylight saving time begins.
     value: parseISO(`${value}T12:00`),
     maximumDate: endOfDay(parseISO(`${maximumDate}T12:00`)),
     onValueChange: (_event: unknown, date: Date) => onPick(format(date, CALENDAR_DATE_FORMAT)),
-    onDismiss,
   };
 }
 
 function AndroidDateDialog(props: DatePickerProps) {
-  const openDialog = useEffectEvent(() => DateTimePickerAndroid.open(getPickerProps(props)));
+  const openDialog = useEffectEvent(() => {
+    const pickerProps = getPickerProps(props);
+    DateTimePickerAndroid.open({
+      ...pickerProps,
+      onValueChange(event, date) {
+        pickerProps.onValueChange(event, date);
+        props.onClose();
+      },
+      onDismiss: props.onClose,
+    });
+  });
   useEffect(() => openDialog(), []);
   return null;
 }
 
+/** Never closes itself: iOS reports a turn of the month or year wheel as it does a tap on a day. */
 function IosCalendar(props: DatePickerProps) {
   return (
     <DateTimePicker
