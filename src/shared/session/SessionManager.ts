@@ -1,18 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getTableName } from 'drizzle-orm';
 
 import { type AuthState, useAuthStore } from '../../store/useAuthStore';
 import { dismissDialog } from '../../store/useDialogStore';
-import {
-  findSelectedSite,
-  setUnsentRecordCount,
-  useSettingsStore,
-} from '../../store/useSettingsStore';
+import { findSelectedSite, useSettingsStore } from '../../store/useSettingsStore';
 import { TokenStore } from '../api/TokenStore';
 import type { CurrentUser } from '../api/types';
 import { getUserDatabase } from '../database/getUserDatabase';
 import { listQueueEntries } from '../database/repositories/syncQueueRepository';
-import { syncQueue } from '../database/schema';
 import {
   exchangeGrant,
   getAuthorizationUrl,
@@ -22,6 +16,7 @@ import {
 import { checkHealth } from '../services/healthApi';
 import { fetchTokenOwner } from '../services/userApi';
 import { logError } from '../utils/logError';
+import { trackUnsentRecords } from './trackUnsentRecords';
 import { type SessionDependencies, UserSession } from './UserSession';
 
 // Async storage decides who is signed in: the iOS keychain keeps tokens after an uninstall.
@@ -121,11 +116,7 @@ export class SessionManager {
   private async openSession(user: CurrentUser): Promise<void> {
     const database = await getUserDatabase(this.dependencies.device.sqlite, user.id);
     const session = new UserSession(this.dependencies, user.id, database, getSelectedSiteId);
-    const updateUnsentCount = () =>
-      database
-        .read(listQueueEntries)
-        .then((entries) => setUnsentRecordCount(user, entries.length))
-        .catch(logError);
+    trackUnsentRecords(user, database);
 
     this.closeActiveSession?.();
     const subscriptions = [
@@ -135,9 +126,6 @@ export class SessionManager {
       session.bundleSync.userFetched.subscribe((fetchedUser) => {
         setAuthState({ status: 'signedIn', user: fetchedUser, session });
         AsyncStorage.setItem(ACTIVE_USER_KEY, JSON.stringify(fetchedUser)).catch(logError);
-      }),
-      database.tablesChanged.subscribe((tableNames) => {
-        if (tableNames.has(getTableName(syncQueue))) void updateUnsentCount();
       }),
     ];
     this.closeActiveSession = () => {

@@ -102,6 +102,10 @@ export class UserSession {
     await Promise.all([this.bundleSync.refreshAll(), this.queryCache.invalidateServer()]);
   }
 
+  /**
+   * The socket's `ready` message refreshes again, and both are needed: some networks block
+   * WebSockets, and a change between this refresh and `ready` is reported by neither.
+   */
   private resume(): void {
     this.syncQueue.retryAll().catch(logError);
     this.liveUpdates.connect();
