@@ -19,6 +19,8 @@ export const browserPhotoFiles: PhotoFiles = {
 
   deleteFile: (localPath) => del(localPath, store),
 
+  deleteTemporaryFile: async (temporaryUri) => URL.revokeObjectURL(temporaryUri),
+
   async getDirectorySizeBytes(directoryPath) {
     return (await entries<string, Blob>(store))
       .filter(([localPath]) => localPath.startsWith(`${directoryPath}/`))

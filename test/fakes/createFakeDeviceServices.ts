@@ -56,6 +56,7 @@ export function createFakeDeviceServices(server: FakeServer) {
       getFileUri: async (path: string) => (filePaths.has(path) ? `file:///${path}` : null),
       getUploadPart: async (path: string) => (filePaths.has(path) ? new Blob([path]) : null),
       deleteFile: async (path: string) => void filePaths.delete(path),
+      deleteTemporaryFile: jest.fn(async () => {}),
       getDirectorySizeBytes: async () => filePaths.size * 400_000,
     },
     DatePicker: jest.fn(() => null),

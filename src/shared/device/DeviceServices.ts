@@ -37,7 +37,7 @@ export type PhotoSource = 'camera' | 'library';
 
 export interface PhotoPicker {
   requestPermission(source: PhotoSource): Promise<boolean>;
-  /** Resolves to temporary URIs of the original images; empty when the user cancels. */
+  /** Resolves to the URIs of temporary, full-size copies; empty when the user cancels. */
   pickPhotos(source: PhotoSource, maxCount: number): Promise<string[]>;
   /** The result of a `pickPhotos` call during which the OS killed the app. */
   recoverPhotos(): Promise<string[]>;
@@ -53,6 +53,7 @@ export interface PhotoFiles {
   /** A value for `FormData.append`; null when the file does not exist. */
   getUploadPart(localPath: string): Promise<Blob | null>;
   deleteFile(localPath: string): Promise<void>;
+  deleteTemporaryFile(temporaryUri: string): Promise<void>;
   getDirectorySizeBytes(directoryPath: string): Promise<number>;
 }
 

@@ -12,6 +12,7 @@ import {
 import type { PhotoRow } from '../database/schema';
 import type { DeviceServices } from '../device/DeviceServices';
 import { type Clock, getIsoTime } from '../utils/clock';
+import { logError } from '../utils/logError';
 
 export const MAX_PHOTOS_PER_FIELD = 5;
 export const SYNCED_PHOTO_RETENTION_DAYS = 7;
@@ -38,6 +39,8 @@ export class PhotoStore {
     await this.device.photoFiles.saveFile(compressedUri, localPath);
     const photo = { id, recordId, fieldKey, localPath, takenAt: getIsoTime(this.clock) };
     await this.database.write((queries) => insertPhoto(queries, photo));
+    // A failure leaves the file for the OS to purge, and must not report the photo as unsaved.
+    await this.device.photoFiles.deleteTemporaryFile(originalUri).catch(logError);
   }
 
   async removePhotos(photoIds: string[]): Promise<void> {

@@ -17,6 +17,9 @@ jest.mock('expo-file-system', () => ({
     get exists() {
       return mockFileSystem.uris.has(this.uri);
     }
+    delete() {
+      mockFileSystem.uris.delete(this.uri);
+    }
     async move(destination: { uri: string }) {
       mockFileSystem.uris.delete(this.uri);
       mockFileSystem.uris.add(destination.uri);
@@ -46,4 +49,11 @@ it('finds a photo after an update has moved the container', async () => {
 
 it('has no upload part for a missing file', async () => {
   expect(await expoPhotoFiles.getUploadPart('photos/1/missing.jpg')).toBeNull();
+});
+
+it('deletes a temporary file by its URI', async () => {
+  mockFileSystem.uris.add('file:///old/Caches/original.jpg');
+  await expoPhotoFiles.deleteTemporaryFile('file:///old/Caches/original.jpg');
+
+  expect([...mockFileSystem.uris]).toEqual(['file:///old/Documents/photos/1/a.jpg']);
 });

@@ -7,6 +7,10 @@ function getFile(localPath: string): File {
   return new File(Paths.document, localPath);
 }
 
+function deleteIfPresent(file: File): void {
+  if (file.exists) file.delete();
+}
+
 export const expoPhotoFiles: PhotoFiles = {
   async saveFile(temporaryUri, localPath) {
     const destination = getFile(localPath);
@@ -27,8 +31,11 @@ export const expoPhotoFiles: PhotoFiles = {
   },
 
   async deleteFile(localPath) {
-    const file = getFile(localPath);
-    if (file.exists) file.delete();
+    deleteIfPresent(getFile(localPath));
+  },
+
+  async deleteTemporaryFile(temporaryUri) {
+    deleteIfPresent(new File(temporaryUri));
   },
 
   async getDirectorySizeBytes(directoryPath) {
