@@ -1,4 +1,5 @@
 import { addNetworkStateListener, type NetworkState } from 'expo-network';
+import { Platform } from 'react-native';
 
 import type { Network } from '../DeviceServices';
 
@@ -11,8 +12,11 @@ export const expoNetwork: Network = {
     const subscription = addNetworkStateListener((state) => {
       // Android also reports each change of signal strength, which would cut every backoff short.
       if (state.isConnected === lastState?.isConnected && state.type === lastState?.type) return;
+      // iOS reports the current state to a new listener. Connected is what a session assumes.
+      const isInitialState = Platform.OS === 'ios' && lastState === undefined;
+      const isConnected = state.isConnected !== false;
       lastState = state;
-      listener(state.isConnected !== false);
+      if (!(isInitialState && isConnected)) listener(isConnected);
     });
     return () => subscription.remove();
   },
