@@ -8,14 +8,14 @@ import accounts from './accounts.json';
 
 const PLATFORMS = ['android', 'ios'];
 
+// Those of the app's own manifest. Gradle adds the libraries', less `blockedPermissions`.
 const EXPECTED_ANDROID_PERMISSIONS = [
   'ACCESS_COARSE_LOCATION',
   'ACCESS_FINE_LOCATION',
   'CAMERA',
   'INTERNET',
-  // Both are limited to Android 12 and earlier, where the camera and the picker need them.
-  'READ_EXTERNAL_STORAGE',
   'VIBRATE',
+  // expo-image-picker asks for this one to open the camera on Android 9 and earlier.
   'WRITE_EXTERNAL_STORAGE',
 ];
 
