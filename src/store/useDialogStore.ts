@@ -4,7 +4,7 @@ import type { ButtonVariant } from '../shared/components/Button';
 import type { IconName } from '../shared/components/Icon';
 import type { Tone } from '../shared/theme';
 
-export interface DialogAction<Value> {
+interface DialogAction<Value> {
   label: string;
   value: Value;
   variant?: ButtonVariant;

@@ -4,7 +4,7 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { CurrentUser, Site } from '../shared/api/types';
 
-export interface UnsentRecords {
+interface UnsentRecords {
   userName: string;
   recordCount: number;
 }

@@ -5,8 +5,6 @@ import type { FakeServer } from './FakeServer';
 import { FakeSocket } from './FakeSocket';
 import { FakeSqlite } from './FakeSqlite';
 
-export type FakeDeviceServices = ReturnType<typeof createFakeDeviceServices>;
-
 /** `DeviceServices`, plus their state and the phone's events for a test to use. */
 export function createFakeDeviceServices(server: FakeServer) {
   const secureValues = new Map<string, string>();

@@ -12,7 +12,7 @@ import type {
 export const site: Site = { id: '1', name: 'Test Mine', timezone: 'Australia/Perth' };
 export const conveyor: Conveyor = { id: '10', siteId: site.id, code: 'CV-101', name: 'Crusher' };
 
-export function createUser(id: string, name: string, role: CurrentUser['role']): CurrentUser {
+function createUser(id: string, name: string, role: CurrentUser['role']): CurrentUser {
   return {
     id,
     name,

@@ -48,7 +48,7 @@ export function createRoller(stationId: string, slot: RollerSlot, overrides = {}
   };
 }
 
-export const DEFAULT_STATIONS = [
+const DEFAULT_STATIONS = [
   createStation('C-0002', 2.4),
   createStation('R-0001', 3, 'return'),
   createStation('C-0001', 1.2),
