@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { FakeSqlite } from '../../../../test/fakes/FakeSqlite';
 import { conveyor, site } from '../../../../test/helpers/builders';
