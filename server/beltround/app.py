@@ -19,13 +19,16 @@ from beltround.core.logs import RequestLogMiddleware
 from beltround.core.problems import register_problem_handlers
 from beltround.core.security_headers import SecurityHeadersMiddleware
 from beltround.core.settings import Settings, load_settings
-from beltround.inspections.intake import create_inspection_batcher
+from beltround.inspections.intake import InspectionIntake
 from beltround.live.hub import ChangeHub
 from beltround.live.router import router as live_router
 from beltround.photos.router import UPLOAD_BODY_LIMIT
 from beltround.register_import.router import IMPORT_BODY_LIMIT, IMPORT_PATH_PATTERN
 from beltround.web.assets import mount_assets
 from beltround.web.portal import mount_portal
+
+# At the default of 700, a collection runs for every second request.
+GC_ALLOCATION_THRESHOLD = 20_000
 
 
 def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> FastAPI:
@@ -39,12 +42,18 @@ def create_app(settings: Settings, oauth_config: OAuthConfig | None = None) -> F
             yield
         alert_queue.close()
         database.engine.dispose()
+        await database.batch_engine.dispose()
 
-    app = FastAPI(lifespan=run_lifespan, openapi_url=None)
+    app = FastAPI(
+        lifespan=run_lifespan,
+        openapi_url=None,
+        # No exporter is installed, and FastAPI would look for one on each request.
+        telemetry={"tracing": False, "metrics": False, "logs": False},
+    )
     app.state.settings = settings
     app.state.database = database
     app.state.change_hub = change_hub
-    app.state.inspection_batcher = create_inspection_batcher(database)
+    app.state.inspection_intake = InspectionIntake(database)
     app.state.oauth_config = oauth_config or build_oauth_config(settings)
 
     register_problem_handlers(app)
@@ -69,4 +78,5 @@ def create_production_app() -> FastAPI:
     app = create_app(load_settings(Settings))
     # The garbage collector then skips the modules and routes, which live as long as the process.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return app

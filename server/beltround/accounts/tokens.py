@@ -2,7 +2,7 @@
 
 from dataclasses import dataclass
 from datetime import UTC, datetime, timedelta
-from functools import cache
+from functools import cache, lru_cache
 from hashlib import sha256
 from uuid import UUID
 
@@ -44,10 +44,19 @@ def encode_id_token(
 
 
 def decode_access_token(settings: Settings, token: str) -> AccessToken:
+    access_token = _verify_access_token(settings.secret_key, token)
+    if access_token.expires_at <= datetime.now(UTC):
+        raise ApiError(ErrorCode.UNAUTHENTICATED)
+    return access_token
+
+
+@lru_cache(maxsize=1024)
+def _verify_access_token(secret_key: SecretStr, token: str) -> AccessToken:
+    """Cached, since a client sends one token many times. A cached token may have expired since."""
     try:
         claims = jwt.decode(
             token.encode(errors="replace"),
-            load_signing_key(settings.secret_key),
+            load_signing_key(secret_key),
             algorithms=[SIGNING_ALGORITHM],
             audience=API_AUDIENCE,
             options={"require": ["exp", "sid"]},

@@ -1,25 +1,26 @@
 """Group commit: concurrent requests share one transaction and its round trips."""
 
 import asyncio
-from collections.abc import Callable, Sequence
+from collections.abc import Awaitable, Callable, Sequence
 from typing import Generic, TypeVar
 
-from starlette.concurrency import run_in_threadpool
-
 MAX_BATCH_SIZE = 32
+# About twice the event loop iterations between a request's arrival and its call of `submit`.
+YIELD_COUNT = 10
 
 ItemT = TypeVar("ItemT")
 ResultT = TypeVar("ResultT")
 
 
 class Batcher(Generic[ItemT, ResultT]):
-    """Processes one batch at a time. Items that arrive meanwhile form the next, so none idles.
+    """Processes one batch at a time. Items that arrive meanwhile form the next.
 
-    `process_batch` runs in a worker thread, returns one result per item, and must have no effect
-    when it raises. A failed batch is processed again item by item, so each gets its own error.
+    `process_batch` returns one result per item. If it raises, every item gets that error.
     """
 
-    def __init__(self, process_batch: Callable[[Sequence[ItemT]], Sequence[ResultT]]) -> None:
+    def __init__(
+        self, process_batch: Callable[[Sequence[ItemT]], Awaitable[Sequence[ResultT]]]
+    ) -> None:
         self._process_batch = process_batch
         self._waiting: list[tuple[ItemT, asyncio.Future[ResultT]]] = []
         self._task: asyncio.Task[None] | None = None
@@ -33,19 +34,22 @@ class Batcher(Generic[ItemT, ResultT]):
         return await asyncio.shield(future)
 
     async def _process_waiting(self) -> None:
-        while batch := self._waiting[:MAX_BATCH_SIZE]:
+        while self._waiting:
+            await _yield_to_received_requests()
+            batch = self._waiting[:MAX_BATCH_SIZE]
             del self._waiting[:MAX_BATCH_SIZE]
-            await self._settle_futures(batch)
-
-    async def _settle_futures(self, batch: Sequence[tuple[ItemT, asyncio.Future[ResultT]]]) -> None:
-        items, futures = zip(*batch, strict=True)
-        try:
-            results = await run_in_threadpool(self._process_batch, items)
-        except Exception as error:
-            if len(batch) == 1:
-                futures[0].set_exception(error)
+            items, futures = zip(*batch, strict=True)
+            try:
+                results = await self._process_batch(items)
+            except Exception as error:
+                for future in futures:
+                    future.set_exception(error)
             else:
-                await asyncio.gather(*(self._settle_futures([entry]) for entry in batch))
-            return
-        for future, result in zip(futures, results, strict=True):
-            future.set_result(result)
+                for future, result in zip(futures, results, strict=True):
+                    future.set_result(result)
+
+
+async def _yield_to_received_requests() -> None:
+    """Let requests that have already arrived join the batch. On an idle loop it takes no time."""
+    for _ in range(YIELD_COUNT):
+        await asyncio.sleep(0)

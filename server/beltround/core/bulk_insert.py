@@ -18,4 +18,5 @@ def build_bulk_insert(model: type[Base], column_names: Sequence[str]) -> Insert:
 
 
 def encode_rows(rows: Iterable[Mapping[str, object]]) -> dict[str, str]:
-    return {"rows": to_json(list(rows)).decode()}
+    """Nested models are written without their None fields."""
+    return {"rows": to_json(list(rows), exclude_none=True).decode()}

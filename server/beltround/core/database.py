@@ -16,11 +16,17 @@ from sqlalchemy import (
     func,
     make_url,
 )
+from sqlalchemy.ext.asyncio import async_sessionmaker, create_async_engine
 from sqlalchemy.orm import DeclarativeBase, Session, mapped_column, sessionmaker
 
 from beltround.core.settings import DatabaseSettings
 
 CONNECT_TIMEOUT_SECONDS = 5
+_ENGINE_OPTIONS: dict[str, Any] = {
+    "max_overflow": 0,
+    "hide_parameters": True,
+    "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+}
 
 PrimaryKey = Annotated[int, mapped_column(BigInteger, Identity(), primary_key=True)]
 CreatedAt = Annotated[datetime, mapped_column(server_default=func.now())]
@@ -54,14 +60,15 @@ def parse_database_url(database_url: str) -> URL:
 
 
 class Database:
-    """One connection pool. `with database.sessions.begin() as session` is one transaction."""
+    """The connection pools. `with database.sessions.begin() as session` is one transaction."""
 
     def __init__(self, settings: DatabaseSettings) -> None:
-        self.engine = create_engine(
-            parse_database_url(settings.database_url),
-            pool_size=settings.database_pool_size,
-            max_overflow=0,
-            hide_parameters=True,
-            connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
-        )
+        url = parse_database_url(settings.database_url)
+        self.engine = create_engine(url, pool_size=settings.database_pool_size, **_ENGINE_OPTIONS)
         self.sessions: sessionmaker[Session] = sessionmaker(self.engine, expire_on_commit=False)
+        # For group commits. They run on the event loop: a thread would compete with it for the GIL.
+        self.batch_engine = create_async_engine(url, pool_size=1, **_ENGINE_OPTIONS)
+        # With `sessions` as the base, its listeners also receive the events of these sessions.
+        self.batch_sessions = async_sessionmaker(
+            self.batch_engine, sync_session_class=self.sessions
+        )

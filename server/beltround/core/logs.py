@@ -11,11 +11,11 @@ from starlette.types import ASGIApp, Message, Receive, Scope, Send
 request_logger = logging.getLogger("beltround.requests")
 
 # A mail server that refuses a password email may quote its link in the reply.
-LINK_TOKEN_PATTERN = re.compile(r"(?<=token=)[\w.-]+")
+LINK_TOKEN_PATTERN = re.compile(r"token=[\w.-]+")
 
 
 def redact_link_tokens(text: str) -> str:
-    return LINK_TOKEN_PATTERN.sub("[redacted]", text)
+    return LINK_TOKEN_PATTERN.sub("token=[redacted]", text)
 
 
 class RedactingFormatter(JsonFormatter):

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import NamedTuple
 
 from beltround.core.errors import ApiError, ErrorCode
-from beltround.inspection_templates.schemas import Choice, Question
+from beltround.inspection_templates.schemas import Choice, Outcome, Question
 from beltround.inspections.schemas import AnswerCreate
 
 
@@ -17,7 +17,7 @@ class SelectedChoice(NamedTuple):
 def validate_answers(
     questions: Sequence[Question], answers: Sequence[AnswerCreate]
 ) -> list[SelectedChoice]:
-    """Return the choices that `answers` select, in question order."""
+    """Return the corrective and critical choices that `answers` select, in question order."""
     answers_by_question_id = {answer.question_id: answer for answer in answers}
     if len(answers_by_question_id) < len(answers):
         raise ApiError(ErrorCode.INVALID_ANSWER, "A question has more than one answer.")
@@ -31,7 +31,9 @@ def validate_answers(
             detail = f"Question {question.order} does not take photos."
             raise ApiError(ErrorCode.INVALID_ANSWER, detail)
         if answer and answer.choice_id is not None:
-            selected_choices.append(SelectedChoice(question, _get_choice(question, answer), answer))
+            choice = _get_choice(question, answer)
+            if choice.outcome is not Outcome.OK:
+                selected_choices.append(SelectedChoice(question, choice, answer))
         elif question.required:
             detail = f"Question {question.order} needs an answer: “{question.text}”"
             raise ApiError(ErrorCode.ANSWER_REQUIRED, detail)

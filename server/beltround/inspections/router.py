@@ -11,7 +11,7 @@ from beltround.core.idempotency import describe_idempotent_route
 from beltround.core.pagination import PageRequestDep
 from beltround.core.schemas import Id
 from beltround.inspections import service, site_list
-from beltround.inspections.intake import InspectionBatcher, Upload
+from beltround.inspections.intake import InspectionIntake, Upload
 from beltround.inspections.schemas import (
     Inspection,
     InspectionCreate,
@@ -31,8 +31,8 @@ InspectionListQueryDep = Annotated[InspectionListQuery, Depends()]
 async def create_inspection(
     body: InspectionCreate, caller: CallerDep, request: Request
 ) -> Response:
-    batcher: InspectionBatcher = request.app.state.inspection_batcher
-    record = await batcher.submit(Upload(caller.token, body, datetime.now(UTC)))
+    intake: InspectionIntake = request.app.state.inspection_intake
+    record = await intake.store_upload(Upload(caller, body, datetime.now(UTC)))
     return record.build_response()
 
 

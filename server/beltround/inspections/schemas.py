@@ -14,8 +14,8 @@ from beltround.photos.schemas import PhotoIds
 
 class Answer(Schema):
     question_id: str
-    choice_id: str | None
-    comment: str | None
+    choice_id: str | None = None
+    comment: str | None = None
     photo_ids: list[UUID]
     station_id: Id | None = None
     """A station of the inspected conveyor. Only a corrective or critical answer names one."""

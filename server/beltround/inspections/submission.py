@@ -6,19 +6,16 @@ This is the busiest write, so it takes a batch at a time, with one statement for
 from collections.abc import Mapping, Sequence
 from datetime import datetime
 from typing import NamedTuple
-from uuid import UUID
 
-from sqlalchemy import any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.bulk_insert import build_bulk_insert, encode_rows
 from beltround.core.dates import format_day
 from beltround.core.errors import ApiError, ErrorCode
-from beltround.core.idempotency import StoredRecord
+from beltround.core.idempotency import StoredRecord, store_once
 from beltround.events.creation import EventSource, Finding, create_events
 from beltround.events.models import EventPriority, EventSourceType
-from beltround.inspection_templates.schemas import Outcome
 from beltround.inspection_templates.service import PublishedVersion, load_published_versions
 from beltround.inspections.answers import SelectedChoice, validate_answers
 from beltround.inspections.models import InspectionModel
@@ -28,12 +25,11 @@ from beltround.live.changes import Entity, publish_change
 from beltround.photos.service import attach_photos
 from beltround.sites.service import get_site
 
-_SELECT_INSPECTIONS = select(InspectionModel).where(InspectionModel.id == any_(bindparam("ids")))
 _COLUMN_NAMES = [column.name for column in InspectionModel.__table__.columns if not column.computed]
 _INSERT_INSPECTIONS = (
     build_bulk_insert(InspectionModel, _COLUMN_NAMES)
     .on_conflict_do_nothing()
-    .returning(InspectionModel.id)
+    .execution_options(preserve_rowcount=True)
 )
 
 
@@ -49,39 +45,26 @@ class _AcceptedSubmission(NamedTuple):
     findings: list[Finding]
 
 
-def submit_inspections(
+def submit_inspection(session: Session, submission: Submission) -> StoredRecord[Inspection]:
+    def find_own_inspection() -> Inspection | None:
+        row = session.get(InspectionModel, submission.body.id)
+        is_own_row = row is not None and row.technician_id == submission.user.id
+        return Inspection.model_validate(row) if is_own_row else None
+
+    def insert_inspection() -> Inspection | None:
+        inspections = create_inspections(session, [submission])
+        return inspections[0] if inspections else None
+
+    return store_once(find_own_inspection, insert_inspection)
+
+
+def create_inspections(
     session: Session, submissions: Sequence[Submission]
-) -> list[StoredRecord[Inspection]]:
-    """Store each new inspection and return the stored one for each resend. Any refusal raises."""
-    ids = [submission.body.id for submission in submissions]
-    # Looked up before any check, so that a stored inspection is never refused on a resend.
-    stored = _load_inspections(session, ids)
-    new_submissions = {item.body.id: item for item in submissions if item.body.id not in stored}
-    created = _create_inspections(session, list(new_submissions.values()))
-    stored |= created
-    if concurrent_ids := [item for item in ids if item not in stored]:
-        stored |= _load_inspections(session, concurrent_ids)
+) -> list[Inspection] | None:
+    """Store all of `submissions` with their events. Any refusal raises.
 
-    records = []
-    for user, body, _ in submissions:
-        if stored[body.id].technician_id != user.id:
-            raise ApiError(ErrorCode.ID_CONFLICT)
-        is_created = created.pop(body.id, None) is not None
-        records.append(StoredRecord(stored[body.id], is_created))
-    return records
-
-
-def _load_inspections(session: Session, ids: list[UUID]) -> dict[UUID, Inspection]:
-    rows = session.connection().execute(_SELECT_INSPECTIONS, {"ids": ids})
-    return {row.id: Inspection.model_validate(row) for row in rows}
-
-
-def _create_inspections(
-    session: Session, submissions: Sequence[Submission]
-) -> dict[UUID, Inspection]:
-    """Leave out an inspection whose id a concurrent transaction has just stored."""
-    if not submissions:
-        return {}
+    Return None if an id is taken. The caller must then roll back the rows of the other ids.
+    """
     templates = load_published_versions(
         session, {(body.template_id, body.template_version) for _, body, _ in submissions}
     )
@@ -90,23 +73,23 @@ def _create_inspections(
     )
     accepted = [_accept_submission(session, item, templates, stations) for item in submissions]
     rows = encode_rows(_build_row(item) for item in accepted)
-    inserted_ids = set(session.connection().scalars(_INSERT_INSPECTIONS, rows))
-    inserted = [item for item in accepted if item.inspection.id in inserted_ids]
+    if session.connection().execute(_INSERT_INSPECTIONS, rows).rowcount < len(accepted):
+        return None
 
     create_events(
         session,
         [
             (_build_event_source(inspection), finding)
-            for _, inspection, findings in inserted
+            for _, inspection, findings in accepted
             for finding in findings
         ],
     )
-    for user, inspection, _ in inserted:
+    for user, inspection, _ in accepted:
         site_id = inspection.site_id
         photo_ids = [photo_id for answer in inspection.answers for photo_id in answer.photo_ids]
         attach_photos(session, user, site_id, photo_ids)
         publish_change(session, Entity.INSPECTION, site_id, [inspection.id], author_id=user.id)
-    return {item.inspection.id: item.inspection for item in inserted}
+    return [item.inspection for item in accepted]
 
 
 def _accept_submission(
@@ -125,11 +108,7 @@ def _accept_submission(
         day = format_day(template.retired_at, get_site(session, user, template.site_id).timezone)
         raise ApiError(ErrorCode.TEMPLATE_RETIRED, f"This template was retired on {day}.")
 
-    selections = [
-        selection
-        for selection in validate_answers(template.questions, body.answers)
-        if selection.choice.outcome is not Outcome.OK
-    ]
+    selections = validate_answers(template.questions, body.answers)
     validate_stations(body, selections, stations)
     findings = [_build_finding(body.template_id, selection) for selection in selections]
     values = {"site_id": template.site_id, "technician_id": user.id, "received_at": received_at}

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Text, bindparam, event, func, select
+from sqlalchemy import Text, bindparam, event, func, select
 from sqlalchemy.orm import Session
 
 from beltround.core.schemas import Id, Schema
@@ -14,9 +14,9 @@ CHANGE_CHANNEL = "beltround_changes"
 MAX_IDS_PER_NOTIFICATION = 100
 
 _PAYLOADS_KEY = "change_payloads"
-_NOTIFY = select(
-    func.pg_notify(CHANGE_CHANNEL, func.unnest(bindparam("payloads", type_=ARRAY(Text))))
-)
+# One payload per line, because psycopg escapes an array's elements in Python, which is slow.
+_PAYLOAD_LINES = func.unnest(func.string_to_array(bindparam("payloads", type_=Text), "\n"))
+_NOTIFY = select(func.pg_notify(CHANGE_CHANNEL, _PAYLOAD_LINES))
 
 
 class Entity(StrEnum):
@@ -53,4 +53,4 @@ def publish_change(
 @event.listens_for(Session, "before_commit")
 def _send_notifications(session: Session) -> None:
     if payloads := session.info.pop(_PAYLOADS_KEY, None):
-        session.connection().execute(_NOTIFY, {"payloads": payloads})
+        session.connection().execute(_NOTIFY, {"payloads": "\n".join(payloads)})

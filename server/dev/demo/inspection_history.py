@@ -5,7 +5,7 @@ from datetime import UTC, datetime, timedelta
 from beltround.inspection_templates.models import TemplateModel
 from beltround.inspection_templates.schemas import Outcome, Question
 from beltround.inspections.schemas import AnswerCreate, InspectionCreate
-from beltround.inspections.submission import Submission, submit_inspections
+from beltround.inspections.submission import Submission, submit_inspection
 from dev.checklists import WEEKLY, Checklist
 from dev.demo.generator import HISTORY_DAYS, SITE_LATITUDE, SITE_LONGITUDE, RecordGenerator
 
@@ -42,7 +42,7 @@ class InspectionHistory(RecordGenerator):
                 ],
             )
             received_at = submitted_at + timedelta(seconds=self._random.randint(2, 240))
-            submit_inspections(self._session, [Submission(self._technician, body, received_at)])
+            submit_inspection(self._session, Submission(self._technician, body, received_at))
 
     def _build_answer(
         self, checklist: Checklist, question: Question, age_days: int

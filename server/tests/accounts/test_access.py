@@ -1,3 +1,6 @@
+from datetime import UTC, datetime, timedelta
+from unittest.mock import Mock
+
 import jwt
 import pytest
 
@@ -37,6 +40,14 @@ def test_expired_token_is_401(client, settings, technician):
     claims = decode_claims(technician.token) | {"exp": 1}
     token = jwt.encode(claims, load_signing_key(settings.secret_key))
     assert_problem(get_current_user(client, token), 401, "unauthenticated")
+
+
+def test_token_that_expires_after_its_first_use_is_401(client, technician, monkeypatch):
+    assert get_current_user(client, technician.token).status_code == 200
+    tomorrow = datetime.now(UTC) + timedelta(days=1)
+    clock = Mock(wraps=datetime, now=Mock(return_value=tomorrow))
+    monkeypatch.setattr("beltround.accounts.tokens.datetime", clock)
+    assert_problem(get_current_user(client, technician.token), 401, "unauthenticated")
 
 
 @pytest.mark.parametrize(
