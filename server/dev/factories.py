@@ -20,10 +20,14 @@ def add_site(session: Session, name: str, timezone: str = DEFAULT_TIMEZONE) -> S
     return site
 
 
-def add_user(session: Session, user: UserModel, sites: Sequence[SiteModel]) -> UserModel:
+def add_user(
+    session: Session, user: UserModel, sites: Sequence[SiteModel], phone: str
+) -> UserModel:
     session.add(user)
     session.flush()
-    session.add_all(SiteMembershipModel(user_id=user.id, site_id=site.id) for site in sites)
+    session.add_all(
+        SiteMembershipModel(user_id=user.id, site_id=site.id, phone=phone) for site in sites
+    )
     return user
 
 

@@ -68,10 +68,9 @@ def create_isolated_site(
     users = {}
     for key, (name, role) in USER_DEFINITIONS.items():
         contact = build_contact(name)
-        user = UserModel(**contact, role=role, password_hash=password_hash)
-        users[key] = IsolatedUser(
-            **contact, id=add_user(session, user, [site]).id, password=password
-        )
+        user = UserModel(name=name, email=contact["email"], role=role, password_hash=password_hash)
+        add_user(session, user, [site], contact["phone"])
+        users[key] = IsolatedUser(**contact, id=user.id, password=password)
     recipients = [build_contact(name) for name in RECIPIENT_NAMES]
     session.add_all(AlertRecipientModel(**contact, site_id=site.id) for contact in recipients)
     return IsolatedSite(

@@ -19,7 +19,6 @@ class UserModel(Base):
     id: Mapped[PrimaryKey]
     name: Mapped[str]
     email: Mapped[str] = mapped_column(unique=True)
-    phone: Mapped[str | None]
     role: Mapped[Role]
     # Null until the user has set a password.
     password_hash: Mapped[str | None]
@@ -34,6 +33,8 @@ class SiteMembershipModel(Base):
 
     user_id: Mapped[int] = mapped_column(ForeignKey("users.id"), primary_key=True)
     site_id: Mapped[int] = mapped_column(ForeignKey("sites.id"), primary_key=True, index=True)
+    # Not on the account, so that only a site's own administrators decide where its SMS alerts go.
+    phone: Mapped[str | None]
 
 
 class SignInFailureModel(Base):

@@ -9,5 +9,6 @@ class CurrentUser(Schema):
     role: Role
     email: str
     phone: str | None
+    """Each site stores its own. This is the one of the oldest site that has any."""
     site_ids: list[Id]
     sites: list[Site]

@@ -24,7 +24,7 @@ _recipients = union_all(
         UserModel.id,
         SiteMembershipModel.site_id,
         UserModel.name,
-        UserModel.phone,
+        SiteMembershipModel.phone,
         UserModel.email,
     )
     .join_from(UserModel, SiteMembershipModel)

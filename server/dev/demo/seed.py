@@ -96,10 +96,9 @@ def _add_users(session: Session, sites: list[SiteModel]) -> dict[Role, Authentic
         user = UserModel(
             name=f"Demo {role.title()}",
             email=account["email"],
-            phone=USER_PHONES[role],
             role=role,
             password_hash=hash_password(account["password"]),
         )
-        add_user(session, user, sites)
+        add_user(session, user, sites, USER_PHONES[role])
         users[role] = AuthenticatedUser(user.id, role, frozenset(site.id for site in sites))
     return users

@@ -2,16 +2,13 @@ import pytest
 
 from tests.support.administration import add_membership, update_user
 from tests.support.api import assert_problem, read_json, run_in_parallel
-from tests.support.users import get_users_path, invite_user, post_invitation, post_password
-
-
-def put_user(admin, user, site_ids=None, **details):
-    fields = {"name": user.name, "email": user.email, "phone": user.phone, "role": "technician"}
-    body = {
-        "details": fields | details if details else None,
-        "siteIds": [admin.site.site_id] if site_ids is None else site_ids,
-    }
-    return admin.put(get_users_path(admin.site, user.id), body)
+from tests.support.users import (
+    get_users_path,
+    invite_user,
+    post_invitation,
+    post_password,
+    put_user,
+)
 
 
 def post_action(admin, user, action):
@@ -129,8 +126,11 @@ def test_deactivated_user_gets_no_link(admin, technician):
     assert_problem(post_action(admin, technician.user, "password-links"), 409, "user_deactivated")
 
 
-def test_cannot_edit_a_user_who_also_belongs_to_another_site(admin, shared_user):
-    assert_problem(put_user(admin, shared_user, name="Renamed"), 403, "user_shared")
+@pytest.mark.parametrize(
+    "details", [{"name": "Renamed"}, {"email": "renamed@example.com"}, {"role": "planner"}]
+)
+def test_cannot_edit_a_user_who_also_belongs_to_another_site(admin, shared_user, details):
+    assert_problem(put_user(admin, shared_user, **details), 403, "user_shared")
 
 
 @pytest.mark.parametrize("action", ["deactivate", "reactivate", "password-links"])

@@ -2,7 +2,7 @@ import pytest
 from sqlalchemy import delete, insert
 
 from beltround.alerts.models import AlertRecipientModel
-from tests.support.administration import update_user
+from tests.support.administration import update_memberships, update_user
 from tests.support.api import assert_problem, sign_in_as
 from tests.support.records import create_event
 
@@ -35,7 +35,7 @@ def test_deactivated_planner_is_not_alerted(technician, planner, run_sql, delive
 
 
 def test_planner_without_a_phone_gets_only_an_email(technician, planner, run_sql):
-    run_sql(update_user(planner.user, phone=None))
+    run_sql(update_memberships(planner.user, phone=None))
     alert = create_event(technician, "critical")["alert"]
     assert (alert["recipientCount"], alert["deliveryCount"]) == (4, 7)
 

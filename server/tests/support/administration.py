@@ -15,6 +15,10 @@ def add_membership(user, site):
     return insert(SiteMembershipModel).values(user_id=user.id, site_id=site.site_id)
 
 
+def update_memberships(user, **values):
+    return update(SiteMembershipModel).where(SiteMembershipModel.user_id == user.id).values(values)
+
+
 def delete_memberships(user):
     return delete(SiteMembershipModel).where(SiteMembershipModel.user_id == user.id)
 

@@ -21,6 +21,15 @@ def invite_user(admin, **fields):
     return read_json(post_invitation(admin, **fields), 201)
 
 
+def put_user(admin, user, site_ids=None, **details):
+    fields = {"name": user.name, "email": user.email, "phone": user.phone, "role": "technician"}
+    body = {
+        "details": fields | details if details else None,
+        "siteIds": [admin.site.site_id] if site_ids is None else site_ids,
+    }
+    return admin.put(get_users_path(admin.site, user.id), body)
+
+
 def post_password(client, link_url, password=NEW_PASSWORD, confirmation=None):
     form = {"password": password, "confirmation": confirmation or password}
     return client.post(link_url, data=form)

@@ -1,12 +1,11 @@
 """The conditions under which an administrator may add an existing account to a site."""
 
-from sqlalchemy import exists, select
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
-from beltround.accounts.models import SiteMembershipModel, UserModel
+from beltround.accounts.models import UserModel
 from beltround.accounts.password_links.service import invalidate_links_for_new_site
-from beltround.accounts.users.queries import load_user
+from beltround.accounts.users.memberships import is_manageable, load_site_ids
 from beltround.core.errors import ApiError, ErrorCode
 
 
@@ -15,17 +14,14 @@ def prepare_for_new_site(session: Session, admin: AuthenticatedUser, user: UserM
 
     Call it with the row of `user` locked, before adding the membership.
     """
-    if not user.is_active and not _has_memberships(session, user):
+    site_ids = load_site_ids(session, user.id)
+    if not user.is_active and not site_ids:
         # This account can neither request a link nor be reactivated, so a refusal would be final.
         user.password_hash, user.is_email_confirmed = None, False
     has_unconfirmed_password = user.password_hash is not None and not user.is_email_confirmed
-    if has_unconfirmed_password and not load_user(session, admin, user.id).is_manageable:
+    if has_unconfirmed_password and not is_manageable(admin, site_ids):
         raise _build_unconfirmed_error(user)
     invalidate_links_for_new_site(session, user)
-
-
-def _has_memberships(session: Session, user: UserModel) -> bool:
-    return session.scalars(select(exists().where(SiteMembershipModel.user_id == user.id))).one()
 
 
 def _build_unconfirmed_error(user: UserModel) -> ApiError:

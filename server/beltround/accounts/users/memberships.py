@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 
-from sqlalchemy import delete, func, select
+from sqlalchemy import delete, func, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
@@ -17,26 +17,56 @@ def lock_user_administration(session: Session) -> None:
     session.execute(select(func.pg_advisory_xact_lock(func.hashtext("user_administration"))))
 
 
+def load_site_ids(session: Session, user_id: int) -> set[int]:
+    return set(session.scalars(select(SiteMembershipModel.site_id).filter_by(user_id=user_id)))
+
+
+def is_manageable(admin: AuthenticatedUser, site_ids: Collection[int]) -> bool:
+    """Whether `admin` may change the account of a user who belongs to `site_ids`."""
+    return bool(site_ids) and admin.site_ids.issuperset(site_ids)
+
+
 def add_memberships(
-    session: Session, admin: AuthenticatedUser, user_id: int, site_ids: Collection[int]
+    session: Session,
+    admin: AuthenticatedUser,
+    user_id: int,
+    site_ids: Collection[int],
+    phone: str | None,
 ) -> None:
+    """A membership that already exists keeps its phone."""
     if not admin.site_ids.issuperset(site_ids):
         raise build_not_found_error("site")
     if site_ids:
-        values = [{"user_id": user_id, "site_id": site_id} for site_id in site_ids]
+        values = [{"user_id": user_id, "site_id": site_id, "phone": phone} for site_id in site_ids]
         session.execute(insert(SiteMembershipModel).values(values).on_conflict_do_nothing())
 
 
 def replace_memberships(
-    session: Session, admin: AuthenticatedUser, user_id: int, site_ids: Collection[int]
+    session: Session,
+    admin: AuthenticatedUser,
+    user_id: int,
+    site_ids: Collection[int],
+    phone: str | None,
 ) -> None:
     """Memberships of sites that are not `admin`'s stay as they are."""
-    add_memberships(session, admin, user_id, site_ids)
+    add_memberships(session, admin, user_id, site_ids, phone)
     session.execute(
         delete(SiteMembershipModel).where(
             SiteMembershipModel.user_id == user_id,
             SiteMembershipModel.site_id.in_(admin.site_ids.difference(site_ids)),
         )
+    )
+
+
+def set_phone(session: Session, admin: AuthenticatedUser, user_id: int, phone: str | None) -> None:
+    """Sites that are not `admin`'s keep theirs."""
+    session.execute(
+        update(SiteMembershipModel)
+        .where(
+            SiteMembershipModel.user_id == user_id,
+            admin.restrict_to_sites(SiteMembershipModel.site_id),
+        )
+        .values(phone=phone)
     )
 
 

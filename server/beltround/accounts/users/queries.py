@@ -2,12 +2,13 @@
 
 from typing import Any
 
-from sqlalchemy import Row, func, select, true
+from sqlalchemy import Row, Select, func, select, true
 from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
 from beltround.accounts.models import SiteMembershipModel, UserModel
 from beltround.accounts.password_links.models import PasswordLinkModel
+from beltround.accounts.users.memberships import is_manageable
 from beltround.accounts.users.schemas import SiteUser, SiteUserPage, UserStatus
 from beltround.alerts.models import AlertDeliveryModel
 from beltround.core.pagination import PageRequest
@@ -26,7 +27,7 @@ _newest_link = (
     .lateral()
 )
 _SELECT_USERS = select(
-    *(UserModel.id, UserModel.name, UserModel.email, UserModel.phone, UserModel.role),
+    *(UserModel.id, UserModel.name, UserModel.email, UserModel.role),
     UserModel.is_active,
     UserModel.password_hash.is_not(None).label("has_password"),
     func.array(
@@ -44,14 +45,22 @@ def list_users(
     member_ids = select(SiteMembershipModel.user_id).where(
         admin.restrict_to_sites(SiteMembershipModel.site_id, site_id)
     )
-    query = _SELECT_USERS.where(UserModel.id.in_(member_ids))
+    query = _select_users(site_id).where(UserModel.id.in_(member_ids))
     rows, next_cursor = _OLDEST_FIRST.fetch_page(session, query, page)
     return SiteUserPage(items=[_build_user(row, admin) for row in rows], next_cursor=next_cursor)
 
 
-def load_user(session: Session, admin: AuthenticatedUser, user_id: int) -> SiteUser:
+def load_user(session: Session, admin: AuthenticatedUser, site_id: int, user_id: int) -> SiteUser:
     session.flush()
-    return _build_user(session.execute(_SELECT_USERS.where(UserModel.id == user_id)).one(), admin)
+    query = _select_users(site_id).where(UserModel.id == user_id)
+    return _build_user(session.execute(query).one(), admin)
+
+
+def _select_users(site_id: int) -> Select[*tuple[Any, ...]]:
+    phone = select(SiteMembershipModel.phone).where(
+        SiteMembershipModel.user_id == UserModel.id, SiteMembershipModel.site_id == site_id
+    )
+    return _SELECT_USERS.add_columns(phone.scalar_subquery().label("phone"))
 
 
 def _build_user(row: Row[*tuple[Any, ...]], admin: AuthenticatedUser) -> SiteUser:
@@ -61,6 +70,6 @@ def _build_user(row: Row[*tuple[Any, ...]], admin: AuthenticatedUser) -> SiteUse
         | {
             "status": status if row.is_active else UserStatus.DEACTIVATED,
             "site_ids": sorted(admin.site_ids.intersection(row.site_ids)),
-            "is_manageable": bool(row.site_ids) and admin.site_ids.issuperset(row.site_ids),
+            "is_manageable": is_manageable(admin, row.site_ids),
         }
     )

@@ -35,7 +35,11 @@ class UserInvite(UserDetails):
 
 class UserUpdate(Schema):
     details: UserDetails | None = None
-    """Null leaves them unchanged, and is required unless `isManageable`."""
+    """Null leaves them unchanged. Unless `isManageable`, only `phone` may differ.
+
+    The phone is stored for the sites that the user joins and, if it differs from the one of the
+    path's site, for all of `siteIds`.
+    """
     site_ids: SiteIds
     """The caller's sites that the user belongs to. Other memberships are kept."""
 
@@ -45,6 +49,7 @@ class SiteUser(Schema):
     name: str
     email: str
     phone: str | None
+    """The one that the path's site stores."""
     role: Role
     status: UserStatus
     site_ids: list[Id]

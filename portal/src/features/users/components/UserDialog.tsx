@@ -48,8 +48,7 @@ export function UserDialog({ user, onLinkSent, onClose }: Props) {
 
   async function save({ siteIds, ...details }: typeof form.values): Promise<Schemas['Invitation']> {
     if (!user) return inviteUser(site.id, { ...details, siteIds });
-    const body = { details: isLocked ? null : details, siteIds };
-    return { user: await updateUser(site.id, user.id, body), passwordLink: null };
+    return { user: await updateUser(site.id, user.id, { details, siteIds }), passwordLink: null };
   }
 
   function handleSaved({ user: savedUser, passwordLink }: Schemas['Invitation']): void {
@@ -71,8 +70,8 @@ export function UserDialog({ user, onLinkSent, onClose }: Props) {
     >
       {isLocked && (
         <Notice tone="info">
-          This person also works at a site that you do not manage, so you can change only which of
-          your sites they belong to.
+          This person also works at a site that you do not manage, so you can change only their
+          mobile number and which of your sites they belong to.
         </Notice>
       )}
       <SimpleGrid cols={2}>
@@ -85,7 +84,7 @@ export function UserDialog({ user, onLinkSent, onClose }: Props) {
         />
         <EmailInput disabled={isLocked} {...form.getInputProps('email')} />
       </SimpleGrid>
-      <PhoneInput label="Mobile (optional)" disabled={isLocked} {...form.getInputProps('phone')} />
+      <PhoneInput label="Mobile (optional)" {...form.getInputProps('phone')} />
       <RadioCards
         label="Role"
         options={ROLE_OPTIONS}
