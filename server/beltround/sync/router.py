@@ -4,6 +4,7 @@ from fastapi import APIRouter, Query, Response
 
 from beltround.accounts.caller import CallerDep
 from beltround.core.schemas import MAX_BIGINT, Id
+from beltround.core.spooling import SpoolDep, build_spooled_response
 from beltround.sync import service
 from beltround.sync.schemas import SiteBundle
 
@@ -22,8 +23,8 @@ SinceRevisionQuery = Annotated[
 
 @router.get("/sites/{site_id}/bundle", response_model=SiteBundle)
 def get_site_bundle(
-    site_id: Id, caller: CallerDep, since_revision: SinceRevisionQuery = 0
+    site_id: Id, caller: CallerDep, spool: SpoolDep, since_revision: SinceRevisionQuery = 0
 ) -> Response:
     with caller.begin(is_snapshot=True) as (session, user):
-        content = service.render_site_bundle(session, user, site_id, since_revision)
-    return Response(content, media_type="application/json")
+        service.write_site_bundle(session, user, site_id, since_revision, spool)
+    return build_spooled_response(spool, "application/json")

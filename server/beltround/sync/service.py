@@ -1,5 +1,6 @@
+from collections.abc import Iterator, Sequence
 from datetime import UTC, datetime, timedelta
-from typing import Any
+from typing import IO, Any
 
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_json
@@ -23,6 +24,7 @@ from beltround.sync.schemas import DeletedIds
 RECENT_LOG_AGE = timedelta(days=180)
 # For each kind of log. It bounds the size of a full bundle, whatever the site's history.
 MAX_RECENT_LOG_COUNT = 1000
+FETCH_ROW_COUNT = 5000
 
 _FLAT_SCHEMAS: dict[str, type[Schema]] = {
     "conveyors": Conveyor,
@@ -32,10 +34,10 @@ _FLAT_SCHEMAS: dict[str, type[Schema]] = {
 }
 
 
-def render_site_bundle(
-    session: Session, user: AuthenticatedUser, site_id: int, since_revision: int
-) -> bytes:
-    """Return a `SiteBundle` as JSON. `session` must read one snapshot, to match the revision."""
+def write_site_bundle(
+    session: Session, user: AuthenticatedUser, site_id: int, since_revision: int, output: IO[bytes]
+) -> None:
+    """Write a `SiteBundle` as JSON. `session` must read one snapshot, to match the revision."""
     site = get_site(session, user, site_id)
     if predates_restore(since_revision, site.revision):
         since_revision = 0
@@ -57,15 +59,19 @@ def render_site_bundle(
             {name: _list_deleted_ids(session, row_set) for name, row_set in row_sets.items()}
         ),
     }
-    members = {name: to_json(value) for name, value in values.items()} | {
-        name: _render_rows(session, row_sets[name], schema)
-        for name, schema in _FLAT_SCHEMAS.items()
-    }
-    return b"{%b}" % b",".join(b'"%b":%b' % (name.encode(), json) for name, json in members.items())
+    output.write(to_json(values).removesuffix(b"}"))
+    for name, schema in _FLAT_SCHEMAS.items():
+        output.write(f',"{name}":['.encode())
+        for index, rows in enumerate(_render_rows(session, row_sets[name], schema)):
+            output.write((("," if index else "") + ",".join(rows)).encode())
+        output.write(b"]")
+    output.write(b"}")
 
 
-def _render_rows(session: Session, row_set: RowSet, schema: type[Schema]) -> bytes:
-    """Have PostgreSQL write the JSON array: a Python object per roller is several times slower."""
+def _render_rows(
+    session: Session, row_set: RowSet, schema: type[Schema]
+) -> Iterator[Sequence[str]]:
+    """Have PostgreSQL write each row's JSON: a Python object per roller is several times slower."""
     columns = []
     for name in schema.model_fields:
         column = row_set.model.__table__.columns[name]
@@ -73,8 +79,9 @@ def _render_rows(session: Session, row_set: RowSet, schema: type[Schema]) -> byt
         columns.append((cast(column, Text) if is_id else column).label(to_camel(name)))
     # In id order, consecutive rows differ little, which gzip rewards.
     rows = row_set.select_current_rows(*columns).order_by(row_set.model.id).subquery()
-    json_array = func.array_to_json(func.array(select(rows.table_valued()).scalar_subquery()))
-    return session.scalars(select(cast(json_array, Text))).one().encode()
+    query = select(cast(func.row_to_json(rows.table_valued()), Text))
+    result = session.connection().scalars(query.execution_options(yield_per=FETCH_ROW_COUNT))
+    return result.partitions()
 
 
 def _list_deleted_ids(session: Session, row_set: RowSet) -> list[int]:

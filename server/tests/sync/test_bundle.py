@@ -64,3 +64,10 @@ def test_parallel_changes_each_advance_the_revision(technician, site, database):
     run_in_parallel(*[publish_version] * 5)
     bundle = get_bundle(technician)
     assert (bundle["revision"], bundle["templates"][0]["version"]) == (initial_revision + 5, 6)
+
+
+def test_holds_the_same_rows_when_they_take_several_fetches(technician, monkeypatch):
+    expected_bundle = get_bundle(technician)
+    monkeypatch.setattr("beltround.sync.service.FETCH_ROW_COUNT", 2)
+    assert len(expected_bundle["rollers"]) > 2
+    assert get_bundle(technician) == expected_bundle
