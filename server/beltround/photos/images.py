@@ -1,7 +1,9 @@
 """Validates uploaded images and makes their thumbnails."""
 
+from contextlib import nullcontext
 from dataclasses import dataclass
 from io import BytesIO
+from threading import Lock
 from typing import BinaryIO
 
 from PIL import Image, ImageOps
@@ -13,6 +15,10 @@ MAX_PHOTO_BYTES = 10 * MEGABYTE
 MAX_PIXEL_COUNT = 40_000_000
 THUMBNAIL_SIZE = (480, 480)
 PIXEL_LIMIT_DETAIL = "This photo is too large. The limit is 40 megapixels."
+# A phone's photo has at most 2.6 million. Decoding takes up to 8 bytes a pixel.
+MAX_CONCURRENTLY_DECODED_PIXEL_COUNT = 4_000_000
+
+_large_image_lock = Lock()
 
 
 @dataclass(frozen=True)
@@ -41,7 +47,9 @@ def decode_photo(file: BinaryIO) -> DecodedPhoto:
 
 def encode_reduced_jpeg(image: Image.Image, max_size: tuple[int, int]) -> bytes:
     """Decodes all of the pixel data, which is what detects a truncated file."""
-    image.thumbnail(max_size)
+    is_large = image.width * image.height > MAX_CONCURRENTLY_DECODED_PIXEL_COUNT
+    with _large_image_lock if is_large else nullcontext():
+        image.thumbnail(max_size)
     output = BytesIO()
     ImageOps.exif_transpose(image).convert("RGB").save(output, "JPEG", quality=80)
     return output.getvalue()
