@@ -1,6 +1,5 @@
 """Writes XLSX downloads in which users' text stays text."""
 
-import re
 from collections.abc import Callable, Iterable, Mapping, Sequence
 from dataclasses import dataclass
 from datetime import date
@@ -8,12 +7,8 @@ from io import BytesIO
 from typing import Any, Generic, NamedTuple, TypeVar
 
 from fastapi import Response
-from openpyxl import Workbook
-from openpyxl.cell import WriteOnlyCell
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
-from openpyxl.worksheet.datavalidation import DataValidation
-from openpyxl.xml.constants import MAX_ROW
+from xlsxwriter import Workbook
+from xlsxwriter.worksheet import Worksheet
 
 from beltround.core.dates import get_site_today
 from beltround.core.downloads import build_download_response
@@ -28,8 +23,8 @@ XLSX_ROUTE_ARGUMENTS: dict[str, Any] = {
         200: {"content": {XLSX_MEDIA_TYPE: {"schema": {"type": "string", "format": "binary"}}}}
     },
 }
-# Characters that XML cannot hold, and the start of text that would be read as their escape.
-_ESCAPED_CHARACTER = re.compile(r"[\x00-\x08\x0b\x0c\x0e-\x1f\ufffe\uffff]|_(?=x[0-9A-Fa-f]{4}_)")
+MAX_ROW_INDEX = 1_048_575
+_WORKBOOK_OPTIONS = {"constant_memory": True, "default_date_format": "yyyy-mm-dd"}
 
 
 class SheetColumn(NamedTuple, Generic[RowT]):
@@ -37,7 +32,7 @@ class SheetColumn(NamedTuple, Generic[RowT]):
     """In characters."""
     get_value: Callable[[RowT], CellValue]
     number_format: str = "General"
-    """For the cells that a user adds."""
+    """It also applies to the cells that a user adds."""
     choices: Sequence[str] = ()
     """Offered in a drop-down list."""
 
@@ -51,40 +46,35 @@ class Sheet(Generic[RowT]):
 
 def build_xlsx_response(name: str, sheets: Sequence[Sheet[Any]], timezone: str) -> Response:
     """`name` is an ASCII stem for the file name, which ends with today's date in `timezone`."""
-    workbook = Workbook(write_only=True)
-    for sheet in sheets:
-        _write_sheet(workbook.create_sheet(sheet.title), sheet)
     content = BytesIO()
-    workbook.save(content)
+    with Workbook(content, _WORKBOOK_OPTIONS) as workbook:
+        for sheet in sheets:
+            worksheet = workbook.add_worksheet(sheet.title)
+            _write_header(workbook, worksheet, sheet.columns)
+            _write_rows(worksheet, sheet)
     file_name = f"{name}-{get_site_today(timezone)}.xlsx"
     return build_download_response(content.getvalue(), file_name, XLSX_MEDIA_TYPE)
 
 
-def _write_sheet(worksheet: Any, sheet: Sheet[Any]) -> None:
-    worksheet.freeze_panes = "A2"
-    worksheet.print_title_rows = "1:1"
-    header_cells = []
-    for number, (label, column) in enumerate(sheet.columns.items(), 1):
-        letter = get_column_letter(number)
-        worksheet.column_dimensions[letter].width = column.width
-        worksheet.column_dimensions[letter].number_format = column.number_format
+def _write_header(
+    workbook: Workbook, worksheet: Worksheet, columns: Mapping[str, SheetColumn[Any]]
+) -> None:
+    worksheet.freeze_panes(1, 0)
+    worksheet.repeat_rows(0)
+    header_format = workbook.add_format({"bold": True})
+    for index, (label, column) in enumerate(columns.items()):
+        column_format = workbook.add_format({"num_format": column.number_format})
+        worksheet.set_column(index, index, column.width, column_format)
+        worksheet.write_string(0, index, label, header_format)
         if column.choices:
-            formula, cells = f'"{",".join(column.choices)}"', f"{letter}2:{letter}{MAX_ROW}"
-            worksheet.data_validations.append(DataValidation("list", formula, sqref=cells))
-        header_cells.append(WriteOnlyCell(worksheet, label))
-        header_cells[-1].font = Font(bold=True)
-    worksheet.append(header_cells)
-    for row in sheet.rows:
-        worksheet.append(
-            [_build_cell(worksheet, column.get_value(row)) for column in sheet.columns.values()]
-        )
+            validation = {"validate": "list", "source": list(column.choices), "show_error": False}
+            worksheet.data_validation(1, index, MAX_ROW_INDEX, index, validation)
 
 
-def _build_cell(worksheet: Any, value: CellValue) -> Any:
-    if not isinstance(value, str):
-        return value
-    text = _ESCAPED_CHARACTER.sub(lambda match: f"_x{ord(match[0]):04X}_", value)
-    cell = WriteOnlyCell(worksheet, text)
-    # openpyxl would store text that starts with "=" as a formula, and "#N/A" as an error.
-    cell.data_type = "s"
-    return cell
+def _write_rows(worksheet: Worksheet, sheet: Sheet[Any]) -> None:
+    for row_index, row in enumerate(sheet.rows, 1):
+        for column_index, column in enumerate(sheet.columns.values()):
+            value = column.get_value(row)
+            # `write` would store text that looks like a formula or a URL as one.
+            write_cell = worksheet.write_string if isinstance(value, str) else worksheet.write
+            write_cell(row_index, column_index, value)
