@@ -29,7 +29,7 @@ def list_labels(session: Session, conveyor: ConveyorModel, query: LabelQuery) ->
                 link=build_conveyor_link(site.id, conveyor.id),
                 heading="Conveyor",
                 code=conveyor.code,
-                description=conveyor.name,
+                description="" if conveyor.name == conveyor.code else conveyor.name,
                 site_name=site.name,
             )
         )

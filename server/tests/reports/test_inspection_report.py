@@ -3,8 +3,10 @@ import sys
 
 import pytest
 from PIL import Image
+from sqlalchemy import update
 
 from beltround.reports.pdf import photos
+from beltround.sites.models import ConveyorModel
 from tests.support.api import assert_problem, read_json, run_in_parallel
 from tests.support.idlers import get_roller
 from tests.support.pdf_files import list_image_sizes, open_pdf, read_text
@@ -39,6 +41,11 @@ def read_report_with_comment(author, comment, outcome="corrective"):
 )
 def test_report_states(technician, expected_text):
     assert expected_text in read_text(create_report(technician))
+
+
+def test_omits_a_conveyor_name_that_repeats_the_code(technician, site, run_sql):
+    run_sql(update(ConveyorModel).where(ConveyorModel.id == site.conveyor_id).values(name="CV-101"))
+    assert "CV-101" in read_text(create_report(technician)).splitlines()
 
 
 def test_says_when_the_location_is_missing(technician):

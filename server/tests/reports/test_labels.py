@@ -59,6 +59,12 @@ def test_conveyor_label_prints_alone(planner):
     assert len(scan_links(open_pdf(get_labels(planner, includeStations=False)))) == 1
 
 
+def test_conveyor_label_omits_a_name_that_repeats_the_code(planner, site, run_sql):
+    run_sql(update(ConveyorModel).where(ConveyorModel.id == site.conveyor_id).values(name="CV-101"))
+    response = get_labels(planner, includeStations=False)
+    assert read_text(open_pdf(response)) == "Conveyor\nCV-101\nTest Site"
+
+
 def test_label_names_its_station(planner):
     response = get_labels(planner, includeConveyor=False, fromStation="C-0002", toStation="C-0002")
     assert read_text(open_pdf(response)) == "CV-101\nC-0002\nCarry\n2.4 m\nTest Site"

@@ -78,7 +78,9 @@ def _build_content(report: InspectionReport, photo_paths: PhotoPaths) -> Iterato
     items = list_report_items(inspection)
     yield Spacer(0, page.HEADER_HEIGHT + 6 * mm)
     yield build_paragraph(inspection.template_name, 19, is_bold=True)
-    conveyor = f"{inspection.conveyor_code} · {inspection.conveyor_name}"
+    # An imported conveyor is named by its code until it is renamed.
+    code, name = inspection.conveyor_code, inspection.conveyor_name
+    conveyor = code if name == code else f"{code} · {name}"
     yield build_paragraph(conveyor, 12, theme.SECONDARY_TEXT)
     yield Spacer(0, 4 * mm)
     yield _build_facts(report)
