@@ -5,7 +5,7 @@ from collections.abc import Callable
 
 from beltround.register.schemas import CHAINAGE_DECIMALS, MAX_CHAINAGE
 from beltround.register_import.schemas import DecimalMark
-from beltround.register_import.tables import Cell
+from beltround.register_import.tables import Cell, FormattedNumber
 from beltround.register_import.text_values import (
     REQUIRED_MESSAGE,
     clean_cell,
@@ -13,7 +13,7 @@ from beltround.register_import.text_values import (
     is_placeholder,
 )
 
-METRES = re.compile(r" ?(m|metres|meters)$")
+METRES = re.compile(r"^ch\.? ?| ?(m|metres|meters)$")
 MILLIMETRES = re.compile(r"^ø ?| ?mm$")
 DAYS = re.compile(r" ?(d|days?)$")
 
@@ -35,6 +35,9 @@ def read_number(cell: Cell, unit: re.Pattern[str]) -> dict[DecimalMark, float]:
     if isinstance(cell, float):
         return dict.fromkeys(DecimalMark, cell)
     text = unit.sub("", fold_cell(cell))
+    # A format that adds another unit, such as 0" ft", is refused as that text would be.
+    if isinstance(cell, FormattedNumber) and text.replace(".", "").isdigit():
+        return dict.fromkeys(DecimalMark, cell.value)
     return {
         mark: float(f"{match[1]}0{_NOT_DIGIT.sub('', match[2])}.{match[3] or 0}{match[4] or ''}")
         for mark, pattern in _NUMBER_PATTERNS.items()

@@ -117,13 +117,14 @@ class RowReader:
 
     def _is_note(self, row: Row, texts: list[str]) -> bool:
         """Whether the row is a repeated header, the units, a heading, a footnote or a total."""
+        if all(
+            format_cell(row[index]) == self._layout.columns[index].header
+            or is_expected_unit(field, row[index])
+            for field, index in self._indexes.items()
+        ):
+            return True
         position = clean_cell(row[self._indexes[RegisterField.POSITION]])
         slot = clean_cell(row[self._indexes[RegisterField.SLOT]])
         if position or slot:
-            return all(
-                format_cell(row[index]) == self._layout.columns[index].header
-                for index in self._indexes.values()
-            )
-        if all(is_expected_unit(field, row[index]) for field, index in self._indexes.items()):
-            return True
+            return False
         return len(texts) == 1 or _TOTAL_LABEL.match(texts[0]) is not None

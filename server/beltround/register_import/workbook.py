@@ -5,7 +5,7 @@ import zlib
 from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import datetime
-from functools import lru_cache, partial
+from functools import partial
 from io import BytesIO
 from typing import Any
 from xml.etree.ElementTree import ParseError
@@ -16,6 +16,7 @@ from openpyxl.reader.excel import ExcelReader
 from beltround.core.body_limit import MEGABYTE
 from beltround.core.errors import ApiError, ErrorCode
 from beltround.register_import.limits import MAX_COLUMN_COUNT, MAX_UNZIPPED_BYTES
+from beltround.register_import.number_formats import apply_number_format
 from beltround.register_import.refusals import build_unreadable_error
 from beltround.register_import.sheet_scan import MergedRows, scan_sheet
 from beltround.register_import.tables import Cell, Row, Table
@@ -35,8 +36,6 @@ _READ_ERRORS = (
 )
 # How a workbook stores a control character, such as the carriage return of a line break.
 _ESCAPED_CHARACTER = re.compile("_x(00[0-9A-F]{2})_")
-# A number format such as 0000 or "C-"0000, which shows a number as a code.
-_CODE_FORMAT = re.compile(r'((?:"[^"]*"|\\.|-)*)(0+)')
 
 
 def open_workbook(data: bytes) -> list[Table]:
@@ -93,13 +92,4 @@ def _convert_cell(cell: Any) -> Cell:
         return value.date()
     if isinstance(value, bool) or not isinstance(value, int | float):
         return str(value)
-    if value % 1 == 0 and (code_format := _parse_code_format(cell.number_format)):
-        prefix, digit_count = code_format
-        return f"{prefix}{value:0{digit_count}.0f}"
-    return float(value)
-
-
-@lru_cache(maxsize=256)
-def _parse_code_format(number_format: str) -> tuple[str, int] | None:
-    match = _CODE_FORMAT.fullmatch(number_format)
-    return (re.sub(r'["\\]', "", match[1]), len(match[2])) if match else None
+    return apply_number_format(float(value), cell.number_format)

@@ -70,6 +70,13 @@ def build_merged_workbook():
     return save_workbook(workbook)
 
 
+def build_workbook_with_merged_headers():
+    workbook = build_workbook([["", "", "(m)", *[""] * 4, "mm", "mm", "", "days"], *ROWS])
+    for letter in "ABDEFGJL":
+        workbook.active.merge_cells(f"{letter}1:{letter}2")
+    return save_workbook(workbook)
+
+
 def build_workbook_with_other_sheets():
     workbook = build_workbook()
     workbook.create_sheet("Read me", 0).append(["Updated after the shutdown"])
@@ -95,6 +102,13 @@ FILES = {
         change_rows(station="'{}".format, item_number='="{}"'.format)
     ),
     "units": lambda: build_csv(change_rows(chainage_m="{} m".format, length_mm="{}mm".format)),
+    "chainage prefix": lambda: build_csv(change_rows(chainage_m="CH {}".format)),
+    "nouns after position and slot": lambda: build_csv(
+        change_rows(position="{} idler".format, slot="{} roller".format)
+    ),
+    "wing rollers": lambda: build_csv(
+        change_rows(slot=lambda text: text.replace("left", "LH wing"))
+    ),
     "thousands": lambda: build_csv(
         change_rows(
             chainage_m=lambda text: f"{float(text):,}", length_mm=lambda text: f"{int(text):,}"
@@ -118,6 +132,7 @@ FILES = {
     "workbook of text": lambda: save_workbook(build_workbook()),
     "workbook of numbers and dates": build_typed_workbook,
     "workbook with merged cells": build_merged_workbook,
+    "workbook with headers merged into the row of units": build_workbook_with_merged_headers,
     "workbook with other sheets": build_workbook_with_other_sheets,
 }
 
