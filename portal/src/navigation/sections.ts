@@ -1,5 +1,5 @@
-import { changeOutSection } from '../features/changeOut';
 import { catalogueSection } from '../features/catalogue';
+import { changeOutSection } from '../features/changeOut';
 import { eventsSection } from '../features/events';
 import { idlerHealthSection } from '../features/idlerHealth';
 import { inspectionsSection } from '../features/inspections';

@@ -9,7 +9,7 @@ const REQUEST_PAGE_SIZE = 200;
 
 export type ChangeOutItem = Schemas['ChangeOutItem'];
 export type ChangeOutBatch = Schemas['ChangeOutPage'];
-export type ChangeOutParameters = QueryParameters<'exportChangeOutList'>;
+type ChangeOutParameters = QueryParameters<'exportChangeOutList'>;
 
 async function fetchBatch(siteId: string, parameters: ChangeOutParameters, cursor: string | null) {
   const items: ChangeOutItem[] = [];

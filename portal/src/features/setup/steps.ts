@@ -10,7 +10,7 @@ import type { Schemas } from '../../shared/api/types';
 import { conveyorIcon } from '../../shared/theme/icons';
 import { formatCount } from '../../shared/utils/text';
 
-export interface SetupStep {
+interface SetupStep {
   title: string;
   description: string;
   icon: string;

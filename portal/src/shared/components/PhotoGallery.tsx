@@ -16,7 +16,7 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
   if (!photoId) return null;
 
   const getTitle = (index: number) => `Photo ${index + 1} of ${photoIds.length}`;
-  const move = (step: number) =>
+  const moveIndex = (step: number) =>
     setPhotoIndex((photoIndex + step + photoIds.length) % photoIds.length);
 
   return (
@@ -43,8 +43,8 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
           isZoomed
             ? []
             : [
-                ['ArrowLeft', () => move(-1)],
-                ['ArrowRight', () => move(1)],
+                ['ArrowLeft', () => moveIndex(-1)],
+                ['ArrowRight', () => moveIndex(1)],
               ],
         )}
       >
@@ -62,10 +62,10 @@ export function PhotoGallery({ photoIds }: { photoIds: string[] }) {
           </Button>
           {photoIds.length > 1 && (
             <>
-              <Button variant="default" onClick={() => move(-1)}>
+              <Button variant="default" onClick={() => moveIndex(-1)}>
                 Previous
               </Button>
-              <Button variant="default" onClick={() => move(1)}>
+              <Button variant="default" onClick={() => moveIndex(1)}>
                 Next
               </Button>
             </>

@@ -4,7 +4,7 @@ import { Link } from 'react-router';
 import classes from './dashboards.module.css';
 import type { RowsLink } from './useRowsLink';
 
-export interface Bar {
+interface Bar {
   label: string;
   description?: string;
   segments: { size: number; color: string }[];

@@ -4,8 +4,8 @@ import { api, readBody, saveDownload } from '../api/client';
 import type { QueryParameters, Schemas } from '../api/types';
 
 export type PartLife = Schemas['PartLife'];
-export type ReplacementParameters = QueryParameters<'listReplacementRows'>;
-export type FaultParameters = QueryParameters<'listFaultRows'>;
+type ReplacementParameters = QueryParameters<'listReplacementRows'>;
+type FaultParameters = QueryParameters<'listFaultRows'>;
 
 export function getPartLivesQuery(siteId: string) {
   const params = { path: { site_id: siteId } };

@@ -11,5 +11,4 @@ export * from './Legend';
 export * from './ReplacementRows';
 export * from './rollerColumns';
 export * from './RowsPage';
-export * from './SummaryTable';
 export * from './useRowsLink';

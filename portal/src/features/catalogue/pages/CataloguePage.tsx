@@ -6,10 +6,9 @@ import {
   buildActionsColumn,
   Card,
   DataTable,
-  FilterBar,
   MenuFilter,
   Page,
-  SearchFilter,
+  SearchFilterBar,
   useServerTable,
 } from '../../../shared/components';
 import { useDialog } from '../../../shared/hooks/useDialog';
@@ -24,7 +23,8 @@ const PART_FILTERS = { search: parseText, state: createEnumParser(['', 'archived
 
 export function CataloguePage() {
   const site = useSite();
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters(PART_FILTERS);
+  const urlFilters = useUrlFilters(PART_FILTERS);
+  const { filters, setFilters, isFiltered, resetFilters } = urlFilters;
   const parameters = { search: filters.search, archived: filters.state === 'archived' };
   const source = useServerTable({
     queryKey: ['parts', site.id, parameters],
@@ -48,12 +48,7 @@ export function CataloguePage() {
     <Page title="Catalogue" description="The rollers that this site fits." actions={addButton}>
       <UnknownParts />
       <Card isFlush>
-        <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-          <SearchFilter
-            label="Search part, item or bearing"
-            value={filters.search}
-            onChange={(search) => setFilters({ search })}
-          />
+        <SearchFilterBar label="Search part, item or bearing" urlFilters={urlFilters}>
           <MenuFilter
             name="Status"
             value={filters.state}
@@ -63,7 +58,7 @@ export function CataloguePage() {
             ]}
             onChange={(state) => setFilters({ state })}
           />
-        </FilterBar>
+        </SearchFilterBar>
         <DataTable
           label="Parts"
           source={source}

@@ -2,8 +2,14 @@ import { Text } from '@mantine/core';
 import { mdiPackageVariantClosed } from '@mdi/js';
 
 import type { Schemas } from '../../../shared/api/types';
-import { Card, type Column, LoadingRows, TitleCell } from '../../../shared/components';
-import { CardMessage, SummaryTable } from '../../../shared/dashboards';
+import {
+  Card,
+  type Column,
+  LoadingRows,
+  SummaryTable,
+  TitleCell,
+} from '../../../shared/components';
+import { CardMessage } from '../../../shared/dashboards';
 import { formatCount, formatNumber } from '../../../shared/utils/text';
 import type { ChangeOutBatch } from '../changeOutApi';
 import classes from './changeOut.module.css';

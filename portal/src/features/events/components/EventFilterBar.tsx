@@ -1,22 +1,17 @@
 import {
   ConveyorFilter,
-  FilterBar,
   MenuFilter,
   PeriodFilter,
-  SearchFilter,
+  SearchFilterBar,
 } from '../../../shared/components';
 import { useUrlFilters } from '../../../shared/hooks/useUrlFilters';
 import { EVENT_FILTERS } from '../eventFilters';
 
 export function EventFilterBar() {
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters(EVENT_FILTERS);
+  const urlFilters = useUrlFilters(EVENT_FILTERS);
+  const { filters, setFilters } = urlFilters;
   return (
-    <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-      <SearchFilter
-        label="Search events"
-        value={filters.search}
-        onChange={(search) => setFilters({ search })}
-      />
+    <SearchFilterBar label="Search events" urlFilters={urlFilters}>
       <MenuFilter
         name="Status"
         value={filters.status}
@@ -44,6 +39,6 @@ export function EventFilterBar() {
         onChange={(conveyorId) => setFilters({ conveyorId })}
       />
       <PeriodFilter value={filters} onChange={setFilters} />
-    </FilterBar>
+    </SearchFilterBar>
   );
 }

@@ -2,8 +2,8 @@ import { Button, Group } from '@mantine/core';
 import { mdiCheck, mdiSwapHorizontal } from '@mdi/js';
 import { Link } from 'react-router';
 
-import { Card } from '../../../shared/components';
-import { CardMessage, DefinitionsButton, SummaryTable } from '../../../shared/dashboards';
+import { Card, SummaryTable } from '../../../shared/components';
+import { CardMessage, DefinitionsButton } from '../../../shared/dashboards';
 import { formatNumber } from '../../../shared/utils/text';
 import type { HighRateStations } from '../healthApi';
 import type { HealthLinks } from '../useHealthLinks';

@@ -5,12 +5,11 @@ import {
   ConveyorFilter,
   DataTable,
   DownloadButton,
-  FilterBar,
   LivePill,
   MenuFilter,
   Page,
   PeriodFilter,
-  SearchFilter,
+  SearchFilterBar,
   useServerTable,
 } from '../../../shared/components';
 import {
@@ -35,7 +34,8 @@ const FILTERS = {
 
 export function InspectionsPage() {
   const site = useSite();
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters(FILTERS);
+  const urlFilters = useUrlFilters(FILTERS);
+  const { filters, setFilters, isFiltered, resetFilters } = urlFilters;
   const parameters = omitEmptyFilters(filters);
   const source = useServerTable({
     queryKey: ['inspections', site.id, parameters],
@@ -52,12 +52,7 @@ export function InspectionsPage() {
       actions={<DownloadButton download={() => exportInspections(site.id, exportParameters)} />}
     >
       <Card isFlush>
-        <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-          <SearchFilter
-            label="Search inspections"
-            value={filters.search}
-            onChange={(search) => setFilters({ search })}
-          />
+        <SearchFilterBar label="Search inspections" urlFilters={urlFilters}>
           <MenuFilter
             name="Result"
             value={filters.outcome}
@@ -74,7 +69,7 @@ export function InspectionsPage() {
             onChange={(conveyorId) => setFilters({ conveyorId })}
           />
           <PeriodFilter value={filters} onChange={setFilters} />
-        </FilterBar>
+        </SearchFilterBar>
         <DataTable
           label="Inspections"
           source={source}

@@ -3,8 +3,15 @@ import { mdiClipboardCheckOutline } from '@mdi/js';
 import { Link } from 'react-router';
 
 import type { Schemas } from '../../../shared/api/types';
-import { Card, type Column, FindingPills, TimeCell, TitleCell } from '../../../shared/components';
-import { CardMessage, SummaryTable } from '../../../shared/dashboards';
+import {
+  Card,
+  type Column,
+  FindingPills,
+  SummaryTable,
+  TimeCell,
+  TitleCell,
+} from '../../../shared/components';
+import { CardMessage } from '../../../shared/dashboards';
 import type { Overview } from '../overviewApi';
 
 const COLUMNS: Column<Schemas['InspectionSummary']>[] = [

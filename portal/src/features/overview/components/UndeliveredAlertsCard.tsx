@@ -2,8 +2,15 @@ import { Box } from '@mantine/core';
 import { mdiBellCheckOutline } from '@mdi/js';
 
 import type { SiteEvent } from '../../../shared/api/types';
-import { AlertPill, Card, type Column, TimeCell, TitleCell } from '../../../shared/components';
-import { CardMessage, DefinitionsButton, SummaryTable } from '../../../shared/dashboards';
+import {
+  AlertPill,
+  Card,
+  type Column,
+  SummaryTable,
+  TimeCell,
+  TitleCell,
+} from '../../../shared/components';
+import { CardMessage, DefinitionsButton } from '../../../shared/dashboards';
 import { formatNumber } from '../../../shared/utils/text';
 import type { Overview } from '../overviewApi';
 

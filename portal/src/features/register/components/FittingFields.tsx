@@ -4,7 +4,7 @@ import { isNotEmpty } from '@mantine/form';
 import { useSiteDates } from '../../../shared/hooks/useSiteDates';
 import { PartSelect } from '../../catalogue';
 
-export interface FittingValues {
+interface FittingValues {
   partNumber: string | null;
   installedAt: string;
 }

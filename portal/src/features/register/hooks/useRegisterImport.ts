@@ -14,7 +14,7 @@ export function useRegisterImport() {
   });
   const request = mutation.variables;
 
-  function sendAgain(changes: Partial<ImportRequest> = {}): void {
+  function resendRequest(changes: Partial<ImportRequest> = {}): void {
     if (request) mutation.mutate({ ...request, ...changes });
   }
 
@@ -26,9 +26,9 @@ export function useRegisterImport() {
     error: mutation.error,
     checkFile: (file: File) => mutation.mutate({ file, answers: {}, isDryRun: true }),
     answer: (answers: ImportAnswers) =>
-      sendAgain({ answers: { ...request?.answers, ...answers }, isDryRun: true }),
-    confirm: () => sendAgain({ isDryRun: false }),
-    retry: () => sendAgain(),
+      resendRequest({ answers: { ...request?.answers, ...answers }, isDryRun: true }),
+    confirm: () => resendRequest({ isDryRun: false }),
+    retry: () => resendRequest(),
     reset: mutation.reset,
   };
 }

@@ -12,9 +12,9 @@ import {
   Page,
   Pill,
   QueryState,
+  SummaryTable,
   TitleCell,
 } from '../../../shared/components';
-import { SummaryTable } from '../../../shared/dashboards';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { useIsAdmin, useRecordSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';

@@ -11,10 +11,9 @@ import {
   Card,
   type Column,
   DataTable,
-  FilterBar,
   IconTile,
   Page,
-  SearchFilter,
+  SearchFilterBar,
   TitleCell,
   useLocalTable,
 } from '../../../shared/components';
@@ -67,7 +66,8 @@ const COLUMNS: Column<Conveyor, keyof typeof SORT_VALUES>[] = [
 ];
 
 export function ConveyorsPage() {
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters({ search: parseText });
+  const urlFilters = useUrlFilters({ search: parseText });
+  const { filters, isFiltered, resetFilters } = urlFilters;
   const source = useLocalTable({
     query: useQuery(getConveyorsQuery(useSite().id)),
     sortValues: SORT_VALUES,
@@ -88,13 +88,7 @@ export function ConveyorsPage() {
   return (
     <Page title="Conveyors" description="The belts that this site inspects." actions={addButton}>
       <Card isFlush>
-        <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-          <SearchFilter
-            label="Search conveyors"
-            value={filters.search}
-            onChange={(search) => setFilters({ search })}
-          />
-        </FilterBar>
+        <SearchFilterBar label="Search conveyors" urlFilters={urlFilters} />
         <DataTable
           label="Conveyors"
           source={source}

@@ -10,9 +10,8 @@ import {
   Card,
   ConveyorFilter,
   DataTable,
-  FilterBar,
   Page,
-  SearchFilter,
+  SearchFilterBar,
   useLocalTable,
 } from '../../../shared/components';
 import { useDialog } from '../../../shared/hooks/useDialog';
@@ -35,7 +34,8 @@ function RowActions({ template, onCopy }: { template: TemplateSummary; onCopy: (
 
 export function TemplatesPage() {
   const site = useSite();
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters(FILTERS);
+  const urlFilters = useUrlFilters(FILTERS);
+  const { filters, setFilters, isFiltered, resetFilters } = urlFilters;
   const source = useLocalTable({
     query: useQuery(getTemplatesQuery(site.id)),
     sortValues: TEMPLATE_SORT_VALUES,
@@ -66,17 +66,12 @@ export function TemplatesPage() {
       actions={addButton}
     >
       <Card isFlush>
-        <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-          <SearchFilter
-            label="Search templates"
-            value={filters.search}
-            onChange={(search) => setFilters({ search })}
-          />
+        <SearchFilterBar label="Search templates" urlFilters={urlFilters}>
           <ConveyorFilter
             value={filters.conveyorId}
             onChange={(conveyorId) => setFilters({ conveyorId })}
           />
-        </FilterBar>
+        </SearchFilterBar>
         <DataTable
           label="Templates"
           source={source}

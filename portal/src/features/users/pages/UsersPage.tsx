@@ -7,10 +7,9 @@ import {
   buildActionsColumn,
   Card,
   DataTable,
-  FilterBar,
   MenuFilter,
   Page,
-  SearchFilter,
+  SearchFilterBar,
   useLocalTable,
 } from '../../../shared/components';
 import { useDialog } from '../../../shared/hooks/useDialog';
@@ -29,7 +28,8 @@ const FILTERS = {
 };
 
 export function UsersPage() {
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters(FILTERS);
+  const urlFilters = useUrlFilters(FILTERS);
+  const { filters, setFilters, isFiltered, resetFilters } = urlFilters;
   const source = useLocalTable({
     query: useQuery(getUsersQuery(useSite().id)),
     sortValues: USER_SORT_VALUES,
@@ -52,12 +52,7 @@ export function UsersPage() {
       actions={<AddButton label="Invite user" onClick={() => userDialog.open()} />}
     >
       <Card isFlush>
-        <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-          <SearchFilter
-            label="Search users"
-            value={filters.search}
-            onChange={(search) => setFilters({ search })}
-          />
+        <SearchFilterBar label="Search users" urlFilters={urlFilters}>
           <MenuFilter
             name="Role"
             value={filters.role}
@@ -69,7 +64,7 @@ export function UsersPage() {
               { value: 'admin', label: 'Administrators' },
             ]}
           />
-        </FilterBar>
+        </SearchFilterBar>
         <DataTable
           label="Users"
           source={source}

@@ -1,12 +1,12 @@
 import { Button, Checkbox } from '@mantine/core';
 import { mdiFilterOffOutline } from '@mdi/js';
-import type { MouseEvent } from 'react';
 
 import { EmptyState, type EmptyStateProps } from '../EmptyState';
 import { QueryState } from '../QueryState';
 import classes from './table.module.css';
 import { TableFooter } from './TableFooter';
-import { getCellAttributes, TableHeader } from './TableHeader';
+import { TableHeader } from './TableHeader';
+import { TableRow } from './TableRow';
 import type { Column, RowSelection, TableSource } from './types';
 
 interface Props<Row, Key extends string> {
@@ -20,20 +20,13 @@ interface Props<Row, Key extends string> {
   selection?: RowSelection<Row>;
 }
 
-export function followRowLink({ target, currentTarget: row }: MouseEvent<HTMLElement>): void {
-  const element = target as HTMLElement;
-  // React also bubbles clicks from a row's menus, which are outside it in the DOM.
-  if (!row.contains(element) || element.closest('a, button, input, [data-selection]')) return;
-  if (getSelection()?.isCollapsed) row.querySelector<HTMLElement>('[data-row-link]')?.click();
-}
-
 /** A sortable, paged table with its loading, failed and empty states. Put it in a flush `Card`. */
 export function DataTable<Row, Key extends string>(props: Props<Row, Key>) {
   const { source, empty, onResetFilters } = props;
   return (
     <QueryState query={source.query}>
       {() => {
-        if (source.totalCount > 0) return <TableRows {...props} />;
+        if (source.totalCount > 0) return <PagedTable {...props} />;
         if (!onResetFilters) return <EmptyState {...empty} />;
         return (
           <EmptyState
@@ -49,7 +42,7 @@ export function DataTable<Row, Key extends string>(props: Props<Row, Key>) {
   );
 }
 
-function TableRows<Row, Key extends string>(props: Props<Row, Key>) {
+function PagedTable<Row, Key extends string>(props: Props<Row, Key>) {
   const { label, source, columns, getRowId, selection } = props;
   const selectedIds = selection?.selectedIds ?? [];
   const selectableIds = selection ? source.rows.filter(selection.isSelectable).map(getRowId) : [];
@@ -90,24 +83,22 @@ function TableRows<Row, Key extends string>(props: Props<Row, Key>) {
             {source.rows.map((row) => {
               const id = getRowId(row);
               const isSelected = selectedIds.includes(id);
+              const checkbox = selection && (
+                <Checkbox
+                  aria-label={`Select ${selection.getLabel(row)}`}
+                  disabled={!selection.isSelectable(row)}
+                  checked={isSelected}
+                  onChange={() => setSelected([id], !isSelected)}
+                />
+              );
               return (
-                <tr key={id} data-selected={isSelected || undefined} onClick={followRowLink}>
-                  {selection && (
-                    <td data-compact data-selection>
-                      <Checkbox
-                        aria-label={`Select ${selection.getLabel(row)}`}
-                        disabled={!selection.isSelectable(row)}
-                        checked={isSelected}
-                        onChange={() => setSelected([id], !isSelected)}
-                      />
-                    </td>
-                  )}
-                  {columns.map((column) => (
-                    <td key={column.label} {...getCellAttributes(column)}>
-                      {column.render(row)}
-                    </td>
-                  ))}
-                </tr>
+                <TableRow
+                  key={id}
+                  row={row}
+                  columns={columns}
+                  isSelected={isSelected}
+                  checkbox={checkbox}
+                />
               );
             })}
           </tbody>

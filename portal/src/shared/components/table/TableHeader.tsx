@@ -2,25 +2,19 @@ import { UnstyledButton, VisuallyHidden } from '@mantine/core';
 import { mdiArrowDown, mdiArrowUp, mdiUnfoldMoreHorizontal } from '@mdi/js';
 
 import { Icon } from '../Icon';
+import { getCellAttributes } from './cellAttributes';
 import classes from './table.module.css';
 import type { Column, TableSource } from './types';
 
-export function getCellAttributes<Row>({ isCompact, isNumeric, isSecondary }: Column<Row>) {
-  return {
-    'data-compact': isCompact || undefined,
-    'data-numeric': isNumeric || undefined,
-    'data-secondary': isSecondary || undefined,
-  };
-}
-
 interface Props<Row, Key extends string> {
   column: Column<Row, Key>;
-  source: TableSource<Row, Key>;
+  /** Without it, the column cannot be sorted. */
+  source?: TableSource<Row, Key>;
 }
 
 export function TableHeader<Row, Key extends string>({ column, source }: Props<Row, Key>) {
   const { label, sortKey, firstDirection = 'asc' } = column;
-  if (!sortKey) {
+  if (!sortKey || !source) {
     return (
       <th scope="col" {...getCellAttributes(column)}>
         {column.isLabelHidden ? <VisuallyHidden>{label}</VisuallyHidden> : label}

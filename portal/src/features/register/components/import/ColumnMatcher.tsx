@@ -2,8 +2,7 @@ import { Button, Group, NativeSelect, Text } from '@mantine/core';
 import { useState } from 'react';
 
 import type { Schemas } from '../../../../shared/api/types';
-import { Card, Pill } from '../../../../shared/components';
-import { SummaryTable } from '../../../../shared/dashboards';
+import { Card, Pill, SummaryTable } from '../../../../shared/components';
 import { FIELDS, type RegisterField } from '../../fields';
 import type { ImportAnswers } from '../../importApi';
 

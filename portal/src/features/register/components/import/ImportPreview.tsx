@@ -2,8 +2,14 @@ import { Group, Tabs, Text } from '@mantine/core';
 import { mdiArchiveOutline, mdiCheckAll, mdiShieldCheckOutline } from '@mdi/js';
 
 import type { Schemas } from '../../../../shared/api/types';
-import { Card, type Column, EmptyState, Notice, TitleCell } from '../../../../shared/components';
-import { SummaryTable } from '../../../../shared/dashboards';
+import {
+  Card,
+  type Column,
+  EmptyState,
+  Notice,
+  SummaryTable,
+  TitleCell,
+} from '../../../../shared/components';
 import { formatCount, formatNumber } from '../../../../shared/utils/text';
 import { formatFieldValue } from '../../fields';
 import type { ImportResult } from '../../importApi';

@@ -1,7 +1,6 @@
 import { Code } from '@mantine/core';
 
-import { Card, type Column, Notice, TitleCell } from '../../../../shared/components';
-import { SummaryTable } from '../../../../shared/dashboards';
+import { Card, type Column, Notice, SummaryTable, TitleCell } from '../../../../shared/components';
 import { formatCount, formatNumber } from '../../../../shared/utils/text';
 import type { ImportProblem } from '../../importApi';
 

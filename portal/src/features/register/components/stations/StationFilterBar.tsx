@@ -1,4 +1,4 @@
-import { ConveyorFilter, FilterBar, MenuFilter, SearchFilter } from '../../../../shared/components';
+import { ConveyorFilter, MenuFilter, SearchFilterBar } from '../../../../shared/components';
 import {
   createEnumParser,
   parseId,
@@ -15,14 +15,10 @@ export const STATION_FILTERS = {
 };
 
 export function StationFilterBar() {
-  const { filters, setFilters, isFiltered, resetFilters } = useUrlFilters(STATION_FILTERS);
+  const urlFilters = useUrlFilters(STATION_FILTERS);
+  const { filters, setFilters } = urlFilters;
   return (
-    <FilterBar isFiltered={isFiltered} onReset={resetFilters}>
-      <SearchFilter
-        label="Search station, part or item"
-        value={filters.search}
-        onChange={(search) => setFilters({ search })}
-      />
+    <SearchFilterBar label="Search station, part or item" urlFilters={urlFilters}>
       <ConveyorFilter
         value={filters.conveyorId}
         onChange={(conveyorId) => setFilters({ conveyorId })}
@@ -45,6 +41,6 @@ export function StationFilterBar() {
         ]}
         onChange={(state) => setFilters({ state })}
       />
-    </FilterBar>
+    </SearchFilterBar>
   );
 }
