@@ -28,6 +28,17 @@ test('records only the ticked rollers as replaced', async ({ portal, site }) => 
   expect(items.map((event) => event.station.code)).toEqual(['C-0001']);
 });
 
+test('lists a roller unticked once its change-out is voided', async ({ portal, site }) => {
+  await portal.getField(FIRST_ROLLER).check();
+  await portal.click('Record as replaced');
+  await portal.submitDialog('Record');
+  await portal.open(`/register/rollers/${site.rollerIds['C-0001 centre']}`);
+  await portal.click('Void');
+  await portal.submitDialog('Void replacement');
+  await portal.openSection('Change-out list');
+  await expect(portal.getField(FIRST_ROLLER)).not.toBeChecked();
+});
+
 test('shows the next user of the tab none of the ticks', async ({ portal, site }) => {
   await portal.getField(FIRST_ROLLER).check();
   await portal.click('Sign out');

@@ -47,9 +47,18 @@ export function useTicks(items: ChangeOutItem[]) {
       }),
     [setStoredTicks],
   );
+
+  /** By id, because a roller that has just been replaced may no longer be among `items`. */
+  function removeTicks(removedTicks: Tick[]): void {
+    const rollerIds = new Set(removedTicks.map(({ rollerId }) => rollerId));
+    setStoredTicks((previousTicks) =>
+      Object.fromEntries(Object.entries(previousTicks).filter(([id]) => !rollerIds.has(id))),
+    );
+  }
+
   const ticks = items.flatMap((item) => {
     const tick = storedTicks[item.rollerId];
     return tick && isCurrent(tick, item) ? tick : [];
   });
-  return { ticks, setTicked };
+  return { ticks, setTicked, removeTicks };
 }

@@ -29,7 +29,7 @@ export function ChangeOutPage() {
   const { parameters } = useChangeOutFilters();
   const query = useInfiniteQuery(getChangeOutListQuery(site.id, parameters));
   const items = query.data?.items ?? [];
-  const { ticks, setTicked } = useTicks(items);
+  const { ticks, setTicked, removeTicks } = useTicks(items);
   const [recordingTicks, setRecordingTicks] = useState<Tick[] | null>(null);
   const isSiteUnmapped = query.data?.hasRegister === false && parameters.conveyorId.length === 0;
   const isOverLimit = ticks.length > BATCH_SIZE;
@@ -90,7 +90,7 @@ export function ChangeOutPage() {
       {recordingTicks && (
         <RecordChangeOutDialog
           ticks={recordingTicks}
-          onRecorded={() => setTicked(items, false)}
+          onRecorded={() => removeTicks(recordingTicks)}
           onClose={() => setRecordingTicks(null)}
         />
       )}
