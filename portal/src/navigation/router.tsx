@@ -14,7 +14,8 @@ function buildSectionRoute(section: Section): RouteObject {
     errorElement: <PageFailure />,
     children: Object.entries(section.pages).map(([path, loadPage]) => ({
       ...(path ? { path } : { index: true }),
-      lazy: { Component: loadPage },
+      // With the object form of `lazy`, a rejected import renders nothing instead of `errorElement`.
+      lazy: async () => ({ Component: await loadPage() }),
     })),
   };
 }
