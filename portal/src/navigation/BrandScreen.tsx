@@ -12,6 +12,7 @@ function BrandScreen({ children }: { children: ReactNode }) {
     <main className={classes.brandScreen}>
       <img src={logoUrl} alt="" width={88} height={88} />
       <p className={classes.productName}>Beltround</p>
+      <p className={classes.tagline}>Conveyor inspections and idlers</p>
       {children}
     </main>
   );

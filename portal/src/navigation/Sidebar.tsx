@@ -54,7 +54,7 @@ export function Sidebar({ onNavigate }: { onNavigate?: () => void }) {
       <div className={classes.account}>
         <Avatar name={user.name} variant="white" color="brand" size={36} aria-hidden />
         <Box flex={1} miw={0}>
-          <Text size="sm" fw={600} lh={1.25}>
+          <Text size="sm" fw={600} lh={1.25} lineClamp={2} title={user.name}>
             {user.name}
           </Text>
           <Text size="xs">{ROLE_LABELS[user.role]}</Text>

@@ -126,11 +126,17 @@
 }
 
 .productName {
-  margin: 12px 0 28px;
+  margin: 12px 0 0;
   color: var(--color-onPrimary);
   font-size: 2rem;
   font-weight: 700;
   letter-spacing: -0.02em;
+}
+
+.tagline {
+  margin: 4px 0 32px;
+  color: var(--color-onPrimary);
+  font-weight: 500;
 }
 
 .brandCard {

@@ -1,5 +1,6 @@
 import { expect, test } from '../support/fixtures';
 import { waitForMessage } from '../support/messages';
+import { callApiAs, createTestSite } from '../support/server';
 
 test('a duplicate conveyor code is refused beside its field', async ({ portal, site }) => {
   await portal.openAs(site.users.admin, '/conveyors');
@@ -51,6 +52,22 @@ test('a user’s role and locally typed phone are saved', async ({ portal, site 
   await portal.submitDialog('Save');
   await portal.openSection('Alert recipients');
   await expect(portal.getRows('Test Technician')).toContainText('+61 491 570 156');
+});
+
+test('a user of two sites is given a mobile number for this one', async ({ portal, site }) => {
+  const user = {
+    name: 'Shared Planner',
+    email: `shared.${site.siteId}@example.com`,
+    role: 'planner',
+  };
+  for (const { siteId, users } of [await createTestSite(), site]) {
+    await callApiAs(users.admin, `/sites/${siteId}/users`, user);
+  }
+  await portal.openAs(site.users.admin, '/users');
+  await portal.chooseFromMenu('Actions for Shared Planner', 'Edit');
+  await portal.fill({ 'Mobile (optional)': '0491 570 156' });
+  await portal.submitDialog('Save');
+  await expect(portal.getRows('Shared Planner')).toContainText('+61 491 570 156');
 });
 
 test('a user is deactivated and reactivated', async ({ portal, site }) => {

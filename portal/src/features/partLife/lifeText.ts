@@ -8,7 +8,10 @@ const PATTERN_ADVICE: Record<Schemas['FailurePattern'], string> = {
   unclear: 'Age makes no clear difference yet, so changing by age may not prevent failures.',
 };
 
-export function formatInterval({ lower, upper }: Schemas['Interval'], fractionDigits = 0): string {
+export function formatConfidenceInterval(
+  { lower, upper }: Schemas['Interval'],
+  fractionDigits = 0,
+): string {
   return `${formatNumber(lower, fractionDigits)} to ${formatNumber(upper, fractionDigits)}`;
 }
 

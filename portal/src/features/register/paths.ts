@@ -1,5 +1,3 @@
-export { getRollerPath } from '../../shared/dashboards';
-
 export const REGISTER_LINK = { label: 'Idler register', path: '/register' };
 export const IMPORT_PATH = '/register/import';
 

@@ -60,7 +60,8 @@ export function subscribeToLiveUpdates(listener: Listener): () => void {
     scheduleConnect(IDLE_TIMEOUT_MS);
   }
 
-  connect();
+  // Deferred, so that an effect that is cleaned up at once, as in StrictMode, opens no socket.
+  scheduleConnect(0);
   window.addEventListener('online', connect);
   return () => {
     window.removeEventListener('online', connect);

@@ -1,44 +1,22 @@
-import { ActionIcon, type ActionIconProps, Menu } from '@mantine/core';
+import { ActionIcon } from '@mantine/core';
 import { mdiDotsHorizontal } from '@mdi/js';
 
+import classes from './ActionMenu.module.css';
+import { DropdownMenu, type MenuAction } from './DropdownMenu';
 import { Icon } from './Icon';
 
-export interface MenuAction {
-  label: string;
-  icon: string;
-  onClick: () => void;
-  isDestructive?: boolean;
-  isHidden?: boolean;
-}
-
-interface Props extends ActionIconProps {
+interface Props {
   /** What the actions apply to, for screen readers. */
   subject: string;
   actions: MenuAction[];
 }
 
-export function ActionMenu({ subject, actions, ...iconProps }: Props) {
+export function ActionMenu({ subject, actions }: Props) {
   return (
-    <Menu>
-      <Menu.Target>
-        <ActionIcon aria-label={`Actions for ${subject}`} {...iconProps}>
-          <Icon path={mdiDotsHorizontal} />
-        </ActionIcon>
-      </Menu.Target>
-      <Menu.Dropdown>
-        {actions
-          .filter((action) => !action.isHidden)
-          .map(({ label, icon, onClick, isDestructive }) => (
-            <Menu.Item
-              key={label}
-              leftSection={<Icon path={icon} size={18} />}
-              color={isDestructive ? 'red' : undefined}
-              onClick={onClick}
-            >
-              {label}
-            </Menu.Item>
-          ))}
-      </Menu.Dropdown>
-    </Menu>
+    <DropdownMenu actions={actions}>
+      <ActionIcon aria-label={`Actions for ${subject}`} className={classes.trigger}>
+        <Icon path={mdiDotsHorizontal} />
+      </ActionIcon>
+    </DropdownMenu>
   );
 }

@@ -20,6 +20,9 @@
 
 .body[data-flush] {
   padding: 0;
+  /* Keeps a row's background inside the round corners. */
+  overflow: clip;
+  border-radius: inherit;
 }
 
 .header + .body[data-flush] {
@@ -32,7 +35,7 @@
   gap: 16px;
 }
 
-@media (max-width: 74em) {
+@media (width < 75em) {
   .tiles:has(> :nth-child(4)) {
     grid-template-columns: 1fr 1fr;
   }

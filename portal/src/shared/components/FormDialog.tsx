@@ -1,10 +1,11 @@
-import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import type { UseFormReturnType } from '@mantine/form';
 import { useMutation } from '@tanstack/react-query';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { ApiError, describeError } from '../api/errors';
 import type { ErrorCode } from '../api/types';
+import { Dialog } from './Dialog';
 import { Notice } from './Notice';
 import { UnsavedWorkGuard } from './UnsavedWorkGuard';
 
@@ -27,9 +28,6 @@ interface Props<Values, Result> {
 export function FormDialog<Values, Result>(props: Props<Values, Result>) {
   const { title, description, form, submitLabel, onSaved, onClose, errorFields, size } = props;
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const [opener] = useState(() => document.activeElement as HTMLElement | null);
-  // Mantine returns focus when `opened` turns false, but this dialog closes by unmounting.
-  useEffect(() => () => opener?.focus(), [opener]);
 
   function getErrorField(error: Error | null): string | undefined {
     return error instanceof ApiError ? errorFields?.[error.problem.code] : undefined;
@@ -61,7 +59,7 @@ export function FormDialog<Values, Result>(props: Props<Values, Result>) {
   );
 
   return (
-    <Modal opened title={title} size={size} onClose={requestClose}>
+    <Dialog title={title} size={size} onClose={requestClose}>
       {form.isDirty() && !mutation.isPending && <UnsavedWorkGuard />}
       <form noValidate onSubmit={handleSubmit}>
         <Stack>
@@ -98,6 +96,6 @@ export function FormDialog<Values, Result>(props: Props<Values, Result>) {
           )}
         </Stack>
       </form>
-    </Modal>
+    </Dialog>
   );
 }

@@ -45,7 +45,7 @@ export function Page(props: Props) {
             </Text>
           )}
         </div>
-        <Group gap={10} data-print="hidden">
+        <Group gap={10} data-page-actions data-print="hidden">
           {!parent && !isSiteIndependent && <SiteSwitcher />}
           {actions}
         </Group>

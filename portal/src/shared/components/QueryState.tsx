@@ -32,11 +32,12 @@ interface Props<Data> {
   query: UseQueryResult<Data>;
   /** Puts the loading and failed states on a card, for a query that fills a whole page. */
   isPage?: boolean;
+  loadingRowCount?: number;
   children: (data: Data) => ReactNode;
 }
 
 /** The loading and failed states of `query`. Its data stays visible when a refresh fails. */
-export function QueryState<Data>({ query, isPage, children }: Props<Data>) {
+export function QueryState<Data>({ query, isPage, loadingRowCount, children }: Props<Data>) {
   const { data, error } = query;
   const isNotFound = hasErrorCode(error, 'not_found');
   const retryProps = {
@@ -76,7 +77,7 @@ export function QueryState<Data>({ query, isPage, children }: Props<Data>) {
       />
     </div>
   ) : (
-    <LoadingRows />
+    <LoadingRows rowCount={loadingRowCount} />
   );
   return isPage ? <Card isFlush>{state}</Card> : state;
 }

@@ -1,6 +1,8 @@
-import { Button, Group, Modal, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
 import { useBlocker } from 'react-router';
+
+import { Dialog } from './Dialog';
 
 // Above a form dialog, which may be what holds the unsaved work.
 const Z_INDEX = 250;
@@ -13,7 +15,7 @@ export function UnsavedWorkGuard() {
   useWindowEvent('beforeunload', (event) => event.preventDefault());
   if (blocker.state !== 'blocked') return null;
   return (
-    <Modal opened title="Leave without saving?" zIndex={Z_INDEX} onClose={blocker.reset}>
+    <Dialog title="Leave without saving?" zIndex={Z_INDEX} onClose={blocker.reset}>
       <Text c="dimmed">Your changes are not saved. If you leave now, they are lost.</Text>
       <Group justify="end" gap={10} mt={24}>
         <Button variant="default" data-autofocus onClick={blocker.reset}>
@@ -23,6 +25,6 @@ export function UnsavedWorkGuard() {
           Leave
         </Button>
       </Group>
-    </Modal>
+    </Dialog>
   );
 }

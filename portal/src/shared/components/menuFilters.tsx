@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 
 import { getConveyorsQuery } from '../services/conveyorApi';
 import { useSite } from '../session/workspace';
-import { formatConveyor } from '../utils/text';
+import { buildConveyorOption } from '../utils/conveyorOption';
 import { type Option, SelectMenu } from './SelectMenu';
 
 interface FilterProps<Value = string> {
@@ -23,10 +23,7 @@ export function MenuFilter<Value extends string>(props: MenuFilterProps<Value>) 
 
 export function ConveyorFilter(props: FilterProps) {
   const { data: conveyors = [] } = useQuery(getConveyorsQuery(useSite().id));
-  const options = conveyors.map(({ id, code, name }) => ({
-    value: id,
-    label: formatConveyor(code, name),
-  }));
+  const options = conveyors.map(buildConveyorOption);
   return (
     <MenuFilter
       name="Conveyor"

@@ -14,6 +14,13 @@
   white-space: nowrap;
 }
 
+.pill[data-wrap] {
+  padding-block: 5px;
+  border-radius: 13px;
+  overflow-wrap: anywhere;
+  white-space: normal;
+}
+
 .iconTile {
   display: grid;
   flex-shrink: 0;

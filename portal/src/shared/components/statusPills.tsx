@@ -25,7 +25,9 @@ const EVENT_STATUSES: Record<SiteEvent['status'], PillProps> = {
 
 export function OutcomePill({ outcome, label }: { outcome: Outcome; label?: string }) {
   const style = OUTCOMES[outcome];
-  return <Pill tone={outcome} icon={style.icon} label={label ?? style.label} />;
+  return (
+    <Pill tone={outcome} icon={style.icon} label={label ?? style.label} canWrap={Boolean(label)} />
+  );
 }
 
 export function EventStatusPill({ status }: { status: SiteEvent['status'] }) {

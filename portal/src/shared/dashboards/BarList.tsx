@@ -15,9 +15,14 @@ interface Bar {
 
 const sumSizes = ({ segments }: Bar) => segments.reduce((sum, { size }) => sum + size, 0);
 
-/** Horizontal bars, scaled to the longest. Put it in a flush `Card`. */
-export function BarList({ bars }: { bars: Bar[] }) {
-  const maxSize = Math.max(...bars.map(sumSizes));
+interface Props {
+  bars: Bar[];
+  /** The size that fills a track. By default, that of the longest bar. */
+  maxSize?: number;
+}
+
+/** Horizontal bars. Put it in a flush `Card`. */
+export function BarList({ bars, maxSize = Math.max(...bars.map(sumSizes)) }: Props) {
   return (
     <ul className={classes.bars}>
       {bars.map(({ label, description, segments, value, caption, link }) => (
@@ -46,8 +51,8 @@ export function BarList({ bars }: { bars: Bar[] }) {
 
 function TwoLines({ first, second }: { first: string; second?: string }) {
   return (
-    <div>
-      <Text size="sm" fw={600} style={{ overflowWrap: 'anywhere' }}>
+    <div style={{ overflowWrap: 'anywhere' }}>
+      <Text size="sm" fw={600}>
         {first}
       </Text>
       {second && (

@@ -1,11 +1,9 @@
-import { SimpleGrid, Skeleton, Stack } from '@mantine/core';
+import { Stack } from '@mantine/core';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
 import { QueryState } from '../components';
-import { CardGrid } from './CardGrid';
-
-const TILE_INDEXES = [0, 1, 2, 3];
+import { DashboardSkeleton } from './DashboardSkeleton';
 
 interface Props<Data> {
   query: UseQueryResult<Data>;
@@ -14,22 +12,7 @@ interface Props<Data> {
 
 /** `QueryState` for a page of tiles and cards. Figures fade while a new filter loads. */
 export function DashboardState<Data>({ query, children }: Props<Data>) {
-  if (query.isPending) {
-    return (
-      <Stack role="status" aria-label="Loading">
-        <SimpleGrid cols={TILE_INDEXES.length}>
-          {TILE_INDEXES.map((index) => (
-            <Skeleton key={index} h={110} radius={16} />
-          ))}
-        </SimpleGrid>
-        <Skeleton h={220} radius={16} />
-        <CardGrid>
-          <Skeleton h={300} radius={16} />
-          <Skeleton h={300} radius={16} />
-        </CardGrid>
-      </Stack>
-    );
-  }
+  if (query.isPending) return <DashboardSkeleton />;
   return (
     <Stack aria-busy={query.isPlaceholderData} opacity={query.isPlaceholderData ? 0.6 : 1}>
       <QueryState query={query} isPage>

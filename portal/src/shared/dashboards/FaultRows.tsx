@@ -1,5 +1,5 @@
 import type { Schemas } from '../api/types';
-import { type Column, DataTable, Pill, TimeCell, useServerTable } from '../components';
+import { type Column, DataTable, Pill, TextCell, TimeCell, useServerTable } from '../components';
 import {
   createEnumParser,
   omitEmptyFilters,
@@ -25,7 +25,7 @@ const COLUMNS: Column<Schemas['FaultRow'], 'received'>[] = [
   ...ROLLER_COLUMNS,
   { label: 'Fault', render: (row) => FAULT_TYPE_LABELS[row.type] },
   { label: 'Severity', render: (row) => <Pill {...SEVERITIES[row.severity]} /> },
-  { label: 'Part', isSecondary: true, render: (row) => row.partNumber },
+  { label: 'Part', isSecondary: true, render: (row) => <TextCell>{row.partNumber}</TextCell> },
   { label: 'Status', render: (row) => (row.resolvedAt ? 'Resolved' : 'Open') },
   {
     label: 'Received',

@@ -1,7 +1,14 @@
 import { Group } from '@mantine/core';
 
 import type { Schemas } from '../api/types';
-import { type Column, DataTable, DownloadButton, Pill, useServerTable } from '../components';
+import {
+  type Column,
+  DataTable,
+  DownloadButton,
+  Pill,
+  TextCell,
+  useServerTable,
+} from '../components';
 import {
   createEnumParser,
   omitEmptyFilters,
@@ -37,7 +44,7 @@ const TERMS = {
 
 const COLUMNS: Column<Schemas['ReplacementRow'], Schemas['ReplacementSort']>[] = [
   ...ROLLER_COLUMNS,
-  { label: 'Part removed', render: (row) => row.oldPartNumber },
+  { label: 'Part removed', render: (row) => <TextCell>{row.oldPartNumber}</TextCell> },
   { label: 'Reason', render: (row) => REASON_LABELS[row.reason] },
   {
     label: 'Lasted',

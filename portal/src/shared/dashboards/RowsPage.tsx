@@ -28,7 +28,7 @@ export const NO_ROWS: EmptyStateProps = {
   icon: mdiTableOff,
   tone: 'neutral',
   title: 'Nothing is counted here',
-  message: 'Go back, and choose another conveyor or a longer period.',
+  message: 'Go back, and widen the filters.',
 };
 
 /** The scaffold of a page that lists the rows behind a figure. */

@@ -4,7 +4,17 @@
   gap: 16px;
 }
 
-@media (max-width: 74em) {
+/* The shorter card of a row is stretched. Its body takes the height, to centre a CardMessage in. */
+.grid section {
+  display: flex;
+  flex-direction: column;
+}
+
+.grid section > :last-child {
+  flex: 1;
+}
+
+@media (width < 75em) {
   .grid {
     grid-template-columns: minmax(0, 1fr);
   }

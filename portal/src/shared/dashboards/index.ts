@@ -9,6 +9,5 @@ export * from './FaultRows';
 export * from './formats';
 export * from './Legend';
 export * from './ReplacementRows';
-export * from './rollerColumns';
 export * from './RowsPage';
 export * from './useRowsLink';

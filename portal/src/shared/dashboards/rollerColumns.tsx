@@ -1,13 +1,12 @@
 import type { Schemas } from '../api/types';
 import { type Column, TitleCell } from '../components';
 import { formatChainage, POSITION_LABELS, SLOT_LABELS } from '../utils/idlerLabels';
+import { getRollerPath } from '../utils/paths';
 
 type RollerLocation = Pick<
   Schemas['FaultRow'],
   'rollerId' | 'conveyorCode' | 'stationCode' | 'position' | 'slot' | 'chainage'
 >;
-
-export const getRollerPath = (rollerId: string) => `/register/rollers/${rollerId}`;
 
 export const ROLLER_COLUMNS: Column<RollerLocation, never>[] = [
   {

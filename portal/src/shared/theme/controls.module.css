@@ -17,6 +17,10 @@
   color: var(--color-placeholder);
 }
 
+.input:disabled {
+  opacity: 1;
+}
+
 .input:focus-within {
   box-shadow: 0 0 0 1px var(--input-bd);
 }
@@ -46,8 +50,19 @@
   max-height: 70vh;
   padding: 6px;
   overflow-y: auto;
-  border-color: var(--color-divider);
   border-radius: 16px;
+}
+
+.popover {
+  border-color: var(--color-border);
+}
+
+.skeleton::after {
+  background: var(--color-divider);
+}
+
+.stepSeparator:not([data-active]) {
+  background: var(--color-border);
 }
 
 .menuItem {
@@ -76,4 +91,14 @@
 
 .tab[data-active] {
   color: var(--color-primary);
+}
+
+.tab[data-variant='pills'] {
+  min-height: 36px;
+  padding: 8px 14px;
+  font-size: var(--mantine-font-size-sm);
+}
+
+.tab[data-variant='pills'][data-active] {
+  background: var(--color-primaryTint);
 }

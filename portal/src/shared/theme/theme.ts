@@ -41,9 +41,11 @@ const components: MantineThemeComponents = {
     },
     classNames: { title: classes.modalTitle, header: classes.modalHeader },
   },
-  Popover: { defaultProps: { shadow: 'md' } },
+  Popover: { defaultProps: { shadow: 'md' }, classNames: { dropdown: classes.popover } },
   RadioIndicator: { classNames: { indicator: classes.radio } },
   Select: { defaultProps: { allowDeselect: false, checkIconPosition: 'right' } },
+  Skeleton: { classNames: { root: classes.skeleton } },
+  Stepper: { classNames: { separator: classes.stepSeparator } },
   Switch: { defaultProps: { withThumbIndicator: false } },
   Tabs: { classNames: { tab: classes.tab } },
 };

@@ -6,6 +6,7 @@ import { Card, IconTile, TitleCell } from '../../../shared/components';
 import { useDialog } from '../../../shared/hooks/useDialog';
 import { useSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';
+import { getRollerPath } from '../../../shared/utils/paths';
 import { formatCount } from '../../../shared/utils/text';
 import { getUnknownPartsQuery, type UnknownPart } from '../catalogueApi';
 import { MatchPartDialog } from './MatchPartDialog';
@@ -32,7 +33,7 @@ export function UnknownParts() {
               >
                 <TitleCell
                   title={part.partNumber}
-                  to={`/register/rollers/${part.lastRollerId}`}
+                  to={getRollerPath(part.lastRollerId)}
                   subtitle={`${formatCount(part.replacementCount, 'replacement')} · last by ${part.lastLoggedByName} on ${formatCalendarDate(part.lastReplacedAt)}, instead of ${part.replacedPartNumber}`}
                   leading={<IconTile icon={mdiHelpCircleOutline} tone="corrective" size={36} />}
                 />

@@ -3,7 +3,7 @@ import { mdiPackageVariantClosed } from '@mdi/js';
 import { Link } from 'react-router';
 
 import type { Schemas } from '../../../shared/api/types';
-import { type Column, IconTile, TitleCell } from '../../../shared/components';
+import { type Column, IconTile, TextCell, TitleCell } from '../../../shared/components';
 import { formatRollerSize } from '../../../shared/utils/idlerLabels';
 import { formatCount, formatNumber } from '../../../shared/utils/text';
 import type { Part } from '../catalogueApi';
@@ -23,7 +23,7 @@ export const PART_COLUMNS: Column<Part, Schemas['PartSort']>[] = [
     ),
   },
   { label: 'Size', sortKey: 'diameter', render: formatRollerSize },
-  { label: 'Bearing', isSecondary: true, render: (part) => part.bearing },
+  { label: 'Bearing', isSecondary: true, render: (part) => <TextCell>{part.bearing}</TextCell> },
   {
     label: 'Rated life',
     sortKey: 'ratedLife',

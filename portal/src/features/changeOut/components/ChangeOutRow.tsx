@@ -1,8 +1,8 @@
 import { Checkbox, Stack, Text } from '@mantine/core';
 import { memo } from 'react';
 
-import { Pill, TitleCell } from '../../../shared/components';
-import { formatDays, getRollerPath } from '../../../shared/dashboards';
+import { Pill, TextCell, TitleCell } from '../../../shared/components';
+import { formatDays } from '../../../shared/dashboards';
 import {
   FAULT_TYPE_LABELS,
   formatChainage,
@@ -10,6 +10,7 @@ import {
   SEVERITIES,
   SLOT_LABELS,
 } from '../../../shared/utils/idlerLabels';
+import { getRollerPath } from '../../../shared/utils/paths';
 import type { ChangeOutItem } from '../changeOutApi';
 import type { SetTicked } from '../useTicks';
 import classes from './changeOut.module.css';
@@ -56,10 +57,12 @@ export const ChangeOutRow = memo(function ChangeOutRow({ item, isTicked, setTick
         <Reasons {...item} />
       </td>
       <td>
-        {item.partNumber}
-        <Text size="xs" c="dimmed">
-          {item.itemNumber ?? 'No item number'}
-        </Text>
+        <TextCell>
+          {item.partNumber}
+          <Text size="xs" c="dimmed">
+            {item.itemNumber ?? 'No item number'}
+          </Text>
+        </TextCell>
       </td>
     </tr>
   );

@@ -11,6 +11,10 @@
   white-space: normal;
 }
 
+.table [data-numeric] + * {
+  padding-left: 20px;
+}
+
 .tickBox,
 .conveyorCode,
 .printHeader {

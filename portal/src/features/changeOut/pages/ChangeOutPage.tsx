@@ -54,7 +54,7 @@ export function ChangeOutPage() {
   return (
     <Page
       title="Change-out list"
-      description="Rollers to change at the next shutdown, from tail to head"
+      description="Rollers to change at the next shutdown, from tail to head."
       actions={
         <>
           <Button

@@ -10,7 +10,7 @@ export function EventCountTiles({ onOpen }: { onOpen: (filters: Partial<EventFil
   const { data: counts } = useQuery(getEventCountsQuery(useSite().id));
   const priorityStats = (['critical', 'corrective'] as const).map((priority): Stat => ({
     ...OUTCOMES[priority],
-    tone: priority,
+    tone: counts?.[priority] ? priority : 'neutral',
     value: counts?.[priority],
     caption: 'open or acknowledged',
     onClick: () => onOpen({ priority }),

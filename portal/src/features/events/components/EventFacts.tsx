@@ -5,6 +5,7 @@ import type { SiteEvent } from '../../../shared/api/types';
 import { Card, Coordinates, FactList } from '../../../shared/components';
 import { useSite } from '../../../shared/session/workspace';
 import { formatChainage, POSITION_LABELS, SLOT_LABELS } from '../../../shared/utils/idlerLabels';
+import { getRollerPath } from '../../../shared/utils/paths';
 import { formatConveyor } from '../../../shared/utils/text';
 
 export function EventFacts({ event }: { event: SiteEvent }) {
@@ -18,7 +19,7 @@ export function EventFacts({ event }: { event: SiteEvent }) {
           Station: station && `${station.code} · ${POSITION_LABELS[station.position]}`,
           Chainage: station && formatChainage(station.chainage),
           Roller: fault && (
-            <Anchor component={Link} to={`/register/rollers/${fault.rollerId}`} inherit fw={600}>
+            <Anchor component={Link} to={getRollerPath(fault.rollerId)} inherit fw={600}>
               {SLOT_LABELS[fault.slot]} roller’s history
             </Anchor>
           ),

@@ -26,7 +26,7 @@ export function EarlyFailuresByPartCard({ health, links }: HealthCardProps) {
       isFlush
     >
       {bars.length > 0 ? (
-        <BarList bars={bars} />
+        <BarList bars={bars} maxSize={1} />
       ) : (
         <CardMessage icon={mdiPackageVariantClosed}>
           Parts are compared once rollers with known install dates are replaced.

@@ -3,6 +3,7 @@
   grid-template-columns: fit-content(120px) minmax(0, 1fr) auto;
   align-items: center;
   gap: 6px 12px;
+  overflow-wrap: anywhere;
   print-color-adjust: exact;
 }
 

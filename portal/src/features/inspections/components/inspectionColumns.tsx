@@ -1,5 +1,13 @@
+import { Text } from '@mantine/core';
+
 import type { Schemas } from '../../../shared/api/types';
-import { type Column, FindingPills, TimeCell, TitleCell } from '../../../shared/components';
+import {
+  type Column,
+  FindingPills,
+  TextCell,
+  TimeCell,
+  TitleCell,
+} from '../../../shared/components';
 
 type Inspection = Schemas['InspectionSummary'];
 
@@ -7,10 +15,17 @@ export const INSPECTION_COLUMNS: Column<Inspection, Schemas['InspectionSort']>[]
   {
     label: 'Inspection',
     sortKey: 'template',
-    render: ({ id, templateName, templateVersion }) => (
+    render: ({ id, templateName, templateVersion, technicianName }) => (
       <TitleCell
         title={templateName}
-        subtitle={`Version ${templateVersion}`}
+        subtitle={
+          <>
+            <Text span inherit hiddenFrom="lg">
+              {technicianName} ·{' '}
+            </Text>
+            Version {templateVersion}
+          </>
+        }
         to={`/inspections/${id}`}
       />
     ),
@@ -20,7 +35,12 @@ export const INSPECTION_COLUMNS: Column<Inspection, Schemas['InspectionSort']>[]
     sortKey: 'conveyor',
     render: (row) => <TitleCell title={row.conveyorCode} subtitle={row.conveyorName} />,
   },
-  { label: 'Technician', sortKey: 'technician', render: (row) => row.technicianName },
+  {
+    label: 'Technician',
+    sortKey: 'technician',
+    isSecondary: true,
+    render: (row) => <TextCell>{row.technicianName}</TextCell>,
+  },
   {
     label: 'Findings',
     sortKey: 'findings',

@@ -35,7 +35,7 @@ export function LabelForm(props: { conveyor: Conveyor; conveyorField: ReactNode 
             <Select
               label="Stations"
               data={STATION_CHOICES}
-              allowDeselect={false}
+
               {...form.getInputProps('stations')}
             />
             <StationCodeInput

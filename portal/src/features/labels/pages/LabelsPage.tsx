@@ -7,7 +7,7 @@ import { Card, EmptyState, Page, QueryState } from '../../../shared/components';
 import { parseId, useUrlFilters } from '../../../shared/hooks/useUrlFilters';
 import { getConveyorsQuery } from '../../../shared/services/conveyorApi';
 import { useSite } from '../../../shared/session/workspace';
-import { formatConveyor } from '../../../shared/utils/text';
+import { buildConveyorOption } from '../../../shared/utils/conveyorOption';
 import { LabelForm } from '../components/LabelForm';
 
 export function LabelsPage() {
@@ -41,12 +41,9 @@ function LabelsContent({ conveyors }: { conveyors: Conveyor[] }) {
   const conveyorField = (
     <Select
       label="Conveyor"
-      data={conveyors.map(({ id, code, name }) => ({
-        value: id,
-        label: formatConveyor(code, name),
-      }))}
+      data={conveyors.map(buildConveyorOption)}
       searchable
-      allowDeselect={false}
+
       value={conveyor.id}
       onChange={(conveyorId) => setFilters({ conveyorId: conveyorId ?? '' })}
     />

@@ -11,7 +11,7 @@ export function OverviewTiles({ openEvents, undeliveredAlertCount, openFaults }:
   const eventStats = (['critical', 'corrective'] as const).map((priority): Stat => ({
     label: `${OUTCOMES[priority].label} events`,
     value: openEvents[priority],
-    caption: 'not closed yet',
+    caption: 'open or acknowledged',
     icon: OUTCOMES[priority].icon,
     tone: openEvents[priority] > 0 ? priority : 'neutral',
     onClick: () => openLink(buildLink('/events', { priority })),

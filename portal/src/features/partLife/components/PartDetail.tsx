@@ -11,7 +11,7 @@ import {
   useRowsLink,
 } from '../../../shared/dashboards';
 import { formatNumber } from '../../../shared/utils/text';
-import { describeMissingFit, formatInterval } from '../lifeText';
+import { describeMissingFit, formatConfidenceInterval } from '../lifeText';
 import { LifePill } from './LifePill';
 import { PartCurve } from './PartCurve';
 import { SparesCard } from './SparesCard';
@@ -85,19 +85,22 @@ function FiguresCard({ part, lives }: Props) {
       <FactList
         facts={{
           'B10 life': b10Days && (
-            <Estimate value={formatDays(b10Days)} range={formatInterval(part.b10DaysInterval!)} />
+            <Estimate
+              value={formatDays(b10Days)}
+              range={formatConfidenceInterval(part.b10DaysInterval!)}
+            />
           ),
           'Rated life': formatDays(part.ratedLifeDays),
           Shape: shape && (
             <Estimate
               value={formatNumber(shape, 2)}
-              range={formatInterval(part.shapeInterval!, 2)}
+              range={formatConfidenceInterval(part.shapeInterval!, 2)}
             />
           ),
           Scale: scaleDays && (
             <Estimate
               value={formatDays(scaleDays)}
-              range={formatInterval(part.scaleDaysInterval!)}
+              range={formatConfidenceInterval(part.scaleDaysInterval!)}
             />
           ),
           Failures: renderCount(part.failureCount, rowsPath, { ...scope, outcome: 'failure' }),

@@ -12,7 +12,7 @@ import {
 } from '../../../shared/dashboards';
 import { useSite } from '../../../shared/session/workspace';
 import { formatNumber } from '../../../shared/utils/text';
-import { formatExpectedCount, formatInterval } from '../lifeText';
+import { formatExpectedCount, formatConfidenceInterval } from '../lifeText';
 import { LifePill } from './LifePill';
 
 type SortKey = 'rank' | 'part' | 'b10' | 'rated' | 'failures' | 'expected';
@@ -108,7 +108,7 @@ function B10Cell({ b10Days, b10DaysInterval }: PartLife) {
         {formatDays(b10Days)}
       </Text>
       <Text size="xs" c="dimmed">
-        {formatInterval(b10DaysInterval!)}
+        {formatConfidenceInterval(b10DaysInterval!)}
       </Text>
     </>
   );

@@ -26,7 +26,7 @@ export function PartLifePage() {
     <Page
       title="Part life"
       badges={<DefinitionsButton terms={['Survival', 'Failures', 'Preventive replacements']} />}
-      description={`From the replacements logged since ${formatCalendarDate(site.observationStartDate)}, and the rollers still running`}
+      description={`From the replacements logged since ${formatCalendarDate(site.observationStartDate)}, and the rollers still running.`}
       actions={
         isAdmin && (
           <Button variant="default" onClick={startDialog.open}>

@@ -1,11 +1,11 @@
-import { Button, Modal, Stack } from '@mantine/core';
+import { Button, Stack } from '@mantine/core';
 import { useTimeout } from '@mantine/hooks';
 import { mdiCheck, mdiClockOutline } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { AlertDelivery, Schemas } from '../../../shared/api/types';
-import { DeliveryList, Notice, QueryState } from '../../../shared/components';
+import { DeliveryList, Dialog, Notice, QueryState } from '../../../shared/components';
 import { formatCount } from '../../../shared/utils/text';
 import { getAlertTestQuery } from '../recipientApi';
 
@@ -15,7 +15,7 @@ const STALL_TIMEOUT_MS = 30_000;
 export function AlertTestDialog(props: { alertTest: Schemas['AlertTest']; onClose: () => void }) {
   const query = useQuery(getAlertTestQuery(props.alertTest));
   return (
-    <Modal opened title="Test alert" size={640} onClose={props.onClose}>
+    <Dialog title="Test alert" size={640} onClose={props.onClose}>
       <Stack gap={8}>
         <QueryState query={query}>
           {({ deliveries }) => (
@@ -31,7 +31,7 @@ export function AlertTestDialog(props: { alertTest: Schemas['AlertTest']; onClos
           Done
         </Button>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -4,6 +4,7 @@ import {
   PersonAvatar,
   PhoneNumber,
   Pill,
+  TextCell,
   TitleCell,
 } from '../../../shared/components';
 import type { Recipient } from '../recipientApi';
@@ -23,11 +24,7 @@ export const RECIPIENT_COLUMNS: Column<Recipient, keyof typeof RECIPIENT_SORT_VA
   {
     label: 'Email',
     render: ({ email }) =>
-      email ? (
-        <span style={{ overflowWrap: 'anywhere' }}>{email}</span>
-      ) : (
-        <MissingValue>No email</MissingValue>
-      ),
+      email ? <TextCell>{email}</TextCell> : <MissingValue>No email</MissingValue>,
   },
   {
     label: 'Listed as',

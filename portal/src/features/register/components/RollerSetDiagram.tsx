@@ -2,7 +2,7 @@ import { Link } from 'react-router';
 
 import { colors, tones } from '../../../shared/theme/theme';
 import { SLOT_LABELS } from '../../../shared/utils/idlerLabels';
-import { getRollerPath } from '../paths';
+import { getRollerPath } from '../../../shared/utils/paths';
 import type { Roller } from '../rollerApi';
 import type { Station } from '../stationApi';
 import classes from './register.module.css';

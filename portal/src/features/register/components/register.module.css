@@ -7,6 +7,14 @@
   box-shadow: 0 0 0 1px var(--color-controlBorder);
 }
 
+/* So that a five-roll set fits on one line. */
+@media (width < 75em) {
+  .slotLink > span {
+    gap: 2px;
+    padding-inline: 5px 7px;
+  }
+}
+
 .diagram {
   display: block;
   width: 100%;

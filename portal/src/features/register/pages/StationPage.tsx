@@ -19,6 +19,7 @@ import { useDialog } from '../../../shared/hooks/useDialog';
 import { useIsAdmin, useRecordSite } from '../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { formatRollerSize, SLOT_LABELS } from '../../../shared/utils/idlerLabels';
+import { getRollerPath } from '../../../shared/utils/paths';
 import { StationLabelButton } from '../../labels';
 import { RollerActions } from '../components/rollers/RollerActions';
 import { listEmptySlots, RollerDialog } from '../components/rollers/RollerDialog';
@@ -26,7 +27,7 @@ import { RollerSetDiagram } from '../components/RollerSetDiagram';
 import { describeRollerStatus } from '../components/rollerStatus';
 import { EditStationDialog, StationActions } from '../components/stations/StationActions';
 import { describeLocation } from '../location';
-import { getRollerPath, REGISTER_LINK } from '../paths';
+import { REGISTER_LINK } from '../paths';
 import type { Roller } from '../rollerApi';
 import { getStationQuery, type Station } from '../stationApi';
 

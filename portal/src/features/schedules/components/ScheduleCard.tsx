@@ -13,8 +13,10 @@ import { OnTimeShare } from './OnTimeShare';
 export function ScheduleCard() {
   const query = useQuery(getScheduleQuery(useSite().id));
   return (
-    <Card title="Inspections due">
-      <QueryState query={query}>{(schedule) => <ScheduleSummary schedule={schedule} />}</QueryState>
+    <Card title="Inspections due" isFlush={!query.data}>
+      <QueryState query={query} loadingRowCount={2}>
+        {(schedule) => <ScheduleSummary schedule={schedule} />}
+      </QueryState>
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { useNavigate } from 'react-router';
 
 import type { Conveyor } from '../../../shared/api/types';
 import { FormDialog, RadioCards } from '../../../shared/components';
-import { formatConveyor } from '../../../shared/utils/text';
+import { buildConveyorOption } from '../../../shared/utils/conveyorOption';
 import { createQuestion } from '../questions';
 import { createTemplate, getStarterChecklist } from '../templateApi';
 
@@ -57,12 +57,10 @@ export function NewTemplateDialog(props: { conveyors: Conveyor[]; onClose: () =>
       <Select
         label="Conveyor"
         description="You can copy the template to other conveyors afterwards."
+        placeholder="Choose a conveyor"
         searchable
         nothingFoundMessage="No conveyor matches."
-        data={conveyors.map(({ id, code, name }) => ({
-          value: id,
-          label: formatConveyor(code, name),
-        }))}
+        data={conveyors.map(buildConveyorOption)}
         {...form.getInputProps('conveyorId')}
       />
       <RadioCards label="Start from" options={SOURCES} {...form.getInputProps('source')} />

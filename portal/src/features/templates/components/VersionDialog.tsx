@@ -1,7 +1,7 @@
-import { Button, Group, Modal, Stack, Text } from '@mantine/core';
+import { Button, Group, Stack, Text } from '@mantine/core';
 import { useQuery } from '@tanstack/react-query';
 
-import { OutcomePill, QueryState } from '../../../shared/components';
+import { Dialog, OutcomePill, QueryState } from '../../../shared/components';
 import type { Content } from '../questions';
 import { getVersionQuery } from '../templateApi';
 
@@ -16,7 +16,7 @@ interface Props {
 export function VersionDialog({ templateId, version, onEdit, onClose }: Props) {
   const query = useQuery(getVersionQuery(templateId, version));
   return (
-    <Modal opened title={`Version ${version}`} size={760} onClose={onClose}>
+    <Dialog title={`Version ${version}`} size={760} onClose={onClose}>
       <QueryState query={query}>
         {(content) => (
           <Stack gap={18}>
@@ -42,6 +42,6 @@ export function VersionDialog({ templateId, version, onEdit, onClose }: Props) {
           </Stack>
         )}
       </QueryState>
-    </Modal>
+    </Dialog>
   );
 }

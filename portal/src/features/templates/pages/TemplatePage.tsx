@@ -92,7 +92,7 @@ function LoadedTemplatePage({ template }: { template: Template }) {
       actions={
         <>
           <IntervalButton template={template} />
-          <ActionMenu subject="this template" actions={actions} variant="default" size={44} />
+          <ActionMenu subject="this template" actions={actions} />
         </>
       }
     >

@@ -1,9 +1,9 @@
-import { Button, CopyButton, Group, Modal, Stack, TextInput } from '@mantine/core';
+import { Button, CopyButton, Group, Stack, TextInput } from '@mantine/core';
 import { mdiCheck, mdiClockOutline, mdiContentCopy } from '@mdi/js';
 import { useQuery } from '@tanstack/react-query';
 
 import type { Schemas } from '../../../shared/api/types';
-import { Icon, Notice } from '../../../shared/components';
+import { Dialog, Icon, Notice } from '../../../shared/components';
 import { useSiteDates } from '../../../shared/hooks/useSiteDates';
 import { useSite } from '../../../shared/session/workspace';
 import { getUsersQuery, type SiteUser } from '../userApi';
@@ -16,7 +16,7 @@ export interface SentLink {
 export function PasswordLinkDialog({ user, link, onClose }: SentLink & { onClose: () => void }) {
   const { formatTime } = useSiteDates();
   return (
-    <Modal opened title={`Password link for ${user.name}`} size={600} onClose={onClose}>
+    <Dialog title={`Password link for ${user.name}`} size={600} onClose={onClose}>
       <Stack>
         <div aria-live="polite">
           <EmailStatus user={user} />
@@ -45,7 +45,7 @@ export function PasswordLinkDialog({ user, link, onClose }: SentLink & { onClose
           </Button>
         </Group>
       </Stack>
-    </Modal>
+    </Dialog>
   );
 }
 

@@ -5,6 +5,7 @@ import {
   PersonAvatar,
   PhoneNumber,
   Pill,
+  TextCell,
   TitleCell,
 } from '../../../shared/components';
 import { useNow } from '../../../shared/hooks/useNow';
@@ -27,7 +28,7 @@ function UserStatusPill({ status, linkExpiresAt }: SiteUser) {
 function SiteNames({ siteIds, isManageable }: SiteUser) {
   const { sites } = useWorkspace();
   const names = sites.filter(({ id }) => siteIds.includes(id)).map(({ name }) => name);
-  return `${names.join(', ')}${isManageable ? '' : ' and others'}`;
+  return <TextCell>{`${names.join(', ')}${isManageable ? '' : ' and others'}`}</TextCell>;
 }
 
 export const USER_SORT_VALUES = {

@@ -111,8 +111,8 @@ export function ImportPreview({ result }: { result: ImportResult }) {
   }
   return (
     <Card isFlush>
-      <Tabs defaultValue={groups[0].id} keepMounted={false}>
-        <Tabs.List px={8} pt={6}>
+      <Tabs variant="pills" radius="xl" defaultValue={groups[0].id} keepMounted={false}>
+        <Tabs.List px={12} pt={14} pb={4}>
           {groups.map(({ id, label, count }) => (
             <Tabs.Tab key={id} value={id}>
               {label} ({formatNumber(count)})

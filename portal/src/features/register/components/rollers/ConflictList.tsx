@@ -7,8 +7,8 @@ import { Card, IconTile, TitleCell } from '../../../../shared/components';
 import { useSite } from '../../../../shared/session/workspace';
 import { formatCalendarDate } from '../../../../shared/utils/dates';
 import { SLOT_LABELS } from '../../../../shared/utils/idlerLabels';
+import { getRollerPath } from '../../../../shared/utils/paths';
 import { formatCount } from '../../../../shared/utils/text';
-import { getRollerPath } from '../../paths';
 import { getConflictsQuery } from '../../rollerApi';
 
 export function ConflictList() {

@@ -1,9 +1,9 @@
-import { Button, type ButtonProps, Menu } from '@mantine/core';
+import { Button, type ButtonProps } from '@mantine/core';
 import { mdiChevronDown, mdiDownload, mdiPlus, mdiTrayArrowUp } from '@mdi/js';
 import { Link } from 'react-router';
 
 import type { Schemas } from '../../../../shared/api/types';
-import { Icon } from '../../../../shared/components';
+import { DropdownMenu, Icon, type MenuAction } from '../../../../shared/components';
 import { useAction } from '../../../../shared/hooks/useAction';
 import { useDialog } from '../../../../shared/hooks/useDialog';
 import { useSite } from '../../../../shared/session/workspace';
@@ -14,28 +14,19 @@ import { StationRangeDialog } from './StationRangeDialog';
 
 interface MenuButtonProps extends ButtonProps {
   icon: string;
-  actions: Record<string, () => void>;
+  actions: MenuAction[];
 }
 
 function MenuButton({ icon, actions, ...buttonProps }: MenuButtonProps) {
   return (
-    <Menu>
-      <Menu.Target>
-        <Button
-          variant="default"
-          leftSection={<Icon path={icon} size={18} />}
-          rightSection={<Icon path={mdiChevronDown} size={18} />}
-          {...buttonProps}
-        />
-      </Menu.Target>
-      <Menu.Dropdown>
-        {Object.entries(actions).map(([label, onClick]) => (
-          <Menu.Item key={label} onClick={onClick}>
-            {label}
-          </Menu.Item>
-        ))}
-      </Menu.Dropdown>
-    </Menu>
+    <DropdownMenu actions={actions}>
+      <Button
+        variant="default"
+        leftSection={<Icon path={icon} size={18} />}
+        rightSection={<Icon path={mdiChevronDown} size={18} />}
+        {...buttonProps}
+      />
+    </DropdownMenu>
   );
 }
 
@@ -52,10 +43,10 @@ export function ExportMenu({ conveyorId }: { conveyorId: string }) {
     <MenuButton
       icon={mdiDownload}
       loading={download.isPending}
-      actions={{
-        [`${subject} as XLSX`]: () => download.mutate('xlsx'),
-        [`${subject} as CSV`]: () => download.mutate('csv'),
-      }}
+      actions={[
+        { label: `${subject} as XLSX`, onClick: () => download.mutate('xlsx') },
+        { label: `${subject} as CSV`, onClick: () => download.mutate('csv') },
+      ]}
     >
       Export
     </MenuButton>
@@ -69,10 +60,10 @@ export function AddMenu({ conveyorId }: { conveyorId: string }) {
     <>
       <MenuButton
         icon={mdiPlus}
-        actions={{
-          'One station': () => dialog.open('station'),
-          'A range of stations': () => dialog.open('range'),
-        }}
+        actions={[
+          { label: 'One station', onClick: () => dialog.open('station') },
+          { label: 'A range of stations', onClick: () => dialog.open('range') },
+        ]}
       >
         Add
       </MenuButton>

@@ -2,9 +2,10 @@ import { Group, Text } from '@mantine/core';
 import { Link, useLocation } from 'react-router';
 
 import type { Schemas } from '../../../../shared/api/types';
-import { type Column, Pill, TitleCell } from '../../../../shared/components';
+import { type Column, Pill, TextCell, TitleCell } from '../../../../shared/components';
 import { formatChainage, POSITION_LABELS, SLOT_LABELS } from '../../../../shared/utils/idlerLabels';
-import { getRollerPath, getStationPath } from '../../paths';
+import { getRollerPath } from '../../../../shared/utils/paths';
+import { getStationPath } from '../../paths';
 import type { Station } from '../../stationApi';
 import classes from '../register.module.css';
 import { describeRollerStatus } from '../rollerStatus';
@@ -22,7 +23,7 @@ function SlotLinks({ station }: { station: Station }) {
     );
   }
   return (
-    <Group gap={6}>
+    <Group gap={4}>
       {rollers.map((roller) => {
         const { tone, icon, label } = describeRollerStatus(roller);
         const slot = SLOT_LABELS[roller.slot];
@@ -60,7 +61,9 @@ export const STATION_COLUMNS: Column<Station, Schemas['StationSort']>[] = [
   {
     label: 'Part',
     isSecondary: true,
-    render: (station) =>
-      [...new Set(listRollersInUse(station).map(({ partNumber }) => partNumber))].join(', '),
+    render: (station) => {
+      const partNumbers = new Set(listRollersInUse(station).map(({ partNumber }) => partNumber));
+      return <TextCell>{[...partNumbers].join(', ')}</TextCell>;
+    },
   },
 ];

@@ -6,8 +6,8 @@ import { describeError } from '../../../../shared/api/errors';
 import type { Schemas } from '../../../../shared/api/types';
 import { getConveyorsQuery } from '../../../../shared/services/conveyorApi';
 import { useSite } from '../../../../shared/session/workspace';
+import { buildConveyorOption } from '../../../../shared/utils/conveyorOption';
 import { POSITION_LABELS } from '../../../../shared/utils/idlerLabels';
-import { formatConveyor } from '../../../../shared/utils/text';
 import { EMPTY_FITTING, FITTING_RULES } from '../FittingFields';
 
 const MAX_CHAINAGE = 200_000;
@@ -45,7 +45,7 @@ export function ConveyorSelect({ error, ...selectProps }: SelectProps) {
   const query = useQuery(getConveyorsQuery(useSite().id));
   const options = (query.data ?? [])
     .filter(({ archivedAt }) => !archivedAt)
-    .map(({ id, code, name }) => ({ value: id, label: formatConveyor(code, name) }));
+    .map(buildConveyorOption);
   const isEmpty = query.isSuccess && options.length === 0;
   return (
     <Select

@@ -1,0 +1,1 @@
+export const getRollerPath = (rollerId: string) => `/register/rollers/${rollerId}`;
