@@ -80,3 +80,17 @@ definePortalTour('dashboard states', async ({ portal, capture, captureLoadStates
     await capture(`${name}-few-logs`);
   }
 });
+
+definePortalTour('dashboard detail states', async ({ portal, capture, captureLoadStates }) => {
+  const site = await createTestSite();
+  await logFault(site, 'C-0002 left');
+  await portal.openAs(site.users.planner, '/overview/faults?status=open');
+  await capture('overview-faults');
+  await captureLoadStates('overview-due', '/overview', /\/schedule$/);
+  for (const name of ['replacements', 'faults', 'stations']) {
+    const path = `/idler-health/${name}`;
+    await captureLoadStates(`idler-health-${name}`, path, new RegExp(`${name}$`));
+    await portal.open(`${path}?type=noisy`);
+    await capture(`idler-health-${name}-empty`);
+  }
+});

@@ -1,5 +1,3 @@
-import type { Route } from '@playwright/test';
-
 import { expect, test } from '../e2e/support/fixtures';
 import type { Portal } from '../e2e/support/Portal';
 
@@ -16,18 +14,27 @@ interface Tour {
   captureLoadStates: (name: string, path: string, apiPattern: RegExp) => Promise<void>;
 }
 
-/** Runs `tour` at each width. Every capture is checked with axe and for sideways overflow. */
+/** Runs `tour` at each width. It fails on axe findings, sideways overflow and console warnings. */
 export function definePortalTour(title: string, tour: (context: Tour) => Promise<void>) {
   for (const viewport of VIEWPORTS) {
     test(`portal ${title} ${viewport.width}`, async ({ portal }) => {
       const { page } = portal;
       await page.setViewportSize(viewport);
+      const consoleProblems: string[] = [];
+      page.on('console', (message) => {
+        const isProblem = ['warning', 'error'].includes(message.type());
+        // The browser logs every failed request, and tours cause them on purpose.
+        if (isProblem && !message.text().startsWith('Failed to load resource')) {
+          consoleProblems.push(message.text());
+        }
+      });
 
       async function saveScreenshot(name: string) {
-        expect.soft(await portal.findAccessibilityViolations(), name).toEqual([]);
+        await portal.waitForAnimations();
         await page.screenshot({ path: `screenshots/portal-${viewport.width}/${name}.png` });
+        expect.soft(await portal.findAccessibilityViolations(), name).toEqual([]);
         const overflowingCount = await page
-          .locator('html, :has(> table)')
+          .locator('html, [role=dialog], :has(> table)')
           .evaluateAll((boxes) => boxes.filter((box) => box.scrollWidth > box.clientWidth).length);
         expect.soft(overflowingCount, `sideways overflow in ${name}`).toBe(0);
       }
@@ -39,24 +46,29 @@ export function definePortalTour(title: string, tour: (context: Tour) => Promise
       }
 
       async function captureLoadStates(name: string, path: string, apiPattern: RegExp) {
-        const intercept = (handler: (route: Route) => unknown) =>
-          page.route(
-            ({ pathname }) => !pathname.startsWith('/portal') && apiPattern.test(pathname),
-            handler,
-          );
-        await intercept(() => {});
+        const isApiUrl = ({ pathname }: URL) =>
+          !pathname.startsWith('/portal') && apiPattern.test(pathname);
+        await page.goto('about:blank');
+        await page.route(isApiUrl, () => {});
+        const requestPromise = page.waitForRequest((request) => isApiUrl(new URL(request.url())));
         await portal.open(path);
-        await expect(page.getByRole('status', { name: 'Loading' })).toBeVisible();
-        await page.waitForTimeout(500);
+        await requestPromise;
+        await expect(page.getByRole('status', { name: 'Loading' }).first()).toBeVisible();
         await saveScreenshot(`${name}-loading`);
-        await intercept((route) => route.abort());
+
+        // A live update would refetch the failed query, which shows it as loading again.
+        let isLive = false;
+        await page.routeWebSocket(/\/ws$/, (socket) => isLive && socket.connectToServer());
+        await page.route(isApiUrl, (route) => route.abort());
         await portal.open(path);
         await expect(portal.getButton('Try again')).toBeVisible();
         await saveScreenshot(`${name}-failed`);
+        isLive = true;
         await page.unrouteAll({ behavior: 'ignoreErrors' });
       }
 
       await tour({ portal, capture, captureLoadStates });
+      expect(consoleProblems).toEqual([]);
     });
   }
 }

@@ -1,4 +1,5 @@
 import { getDemoAccount } from '../e2e/support/demoAccounts';
+import { API_URL } from '../e2e/support/environment';
 import { expect } from '../e2e/support/fixtures';
 import { callApiAs, createTestSite, submitInspection } from '../e2e/support/server';
 import { definePortalTour } from './portalTour';
@@ -54,4 +55,26 @@ definePortalTour('work states', async ({ portal, capture, captureLoadStates }) =
     await portal.open(path);
     await capture(name);
   }
+});
+
+definePortalTour('navigation', async ({ portal, capture }) => {
+  const { page } = portal;
+  const site = await createTestSite();
+  await portal.openAs(site.users.admin, '/events');
+  await page.keyboard.press('Tab');
+  await capture('skip-link');
+  await page.keyboard.press('Enter');
+  if (await portal.getButton('Menu').isVisible()) {
+    await portal.click('Menu');
+    await capture('menu');
+  }
+  await page.route(/UsersPage/, (route) => route.abort());
+  await portal.openSection('Users');
+  await expect(portal.getButton('Reload')).toBeVisible();
+  await capture('page-failed');
+  const otherTab = await page.context().newPage();
+  await otherTab.goto(`${API_URL}/portal/events`);
+  await otherTab.getByRole('button', { name: 'Sign out' }).click();
+  await expect(portal.getButton('Sign in again')).toBeVisible();
+  await capture('session-ended');
 });
