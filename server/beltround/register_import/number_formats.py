@@ -1,40 +1,64 @@
-"""Applies the Excel number formats that show a number as a code: 0000, "C-"0000, 00-00 or 0.00."""
+"""Applies the Excel number formats that show a code or a unit: "C-"0000, 00-00 or #,##0" ft"."""
 
 import re
+from decimal import Decimal
 from functools import lru_cache
+from typing import NamedTuple
 
 from beltround.register_import.tables import FormattedNumber
 
-_LITERAL = r'"[^"]*"|\\.|-'
-_TOKEN = rf"0|{_LITERAL}"
-_CODE_FORMAT = re.compile(rf"((?:{_TOKEN})+)(?:\.(0+)((?:{_LITERAL})*))?")
+_PLACEHOLDERS = ("0", "#", "?")
+_ESCAPED_TEXT = r'"[^"]*"|\\.'
+_LITERAL = rf"{_ESCAPED_TEXT}|[- ]"
+_TOKEN = rf"[0#?]|{_LITERAL}"
+# Colours, padding, thousands separators, and the sections for negative numbers, zero and text.
+_DECORATION = re.compile(rf"({_ESCAPED_TEXT})|\[[^\]<=>]*\]|[_*].|,|;.*")
+_NUMBER_FORMAT = re.compile(rf"((?:{_TOKEN})+)(?:\.(0*)[#?]*((?:{_LITERAL})*))?")
+
+
+class _NumberFormat(NamedTuple):
+    whole_tokens: list[str]
+    min_decimal_count: int
+    suffix: str
 
 
 def apply_number_format(value: float, number_format: str) -> float | FormattedNumber:
-    """Return `value` itself unless `number_format` shows all of it as a code."""
-    tokens, decimal_count, suffix = _parse_code_format(number_format)
-    digit_count = tokens.count("0")
-    if digit_count == 0 or value < 0 or round(value, decimal_count) != value:
+    """Return `value` itself if `number_format` is of another kind. No digit is rounded away."""
+    parsed_format = _parse_number_format(number_format)
+    if parsed_format is None or value < 0:
         return value
-    whole_part, _, decimals = f"{value:.{decimal_count}f}".partition(".")
-    digits = whole_part.zfill(digit_count)
-    # The first 0 of the format also takes the digits for which there is no other.
-    first_length = len(digits) - digit_count + 1
-    digit_groups = iter([digits[:first_length], *digits[first_length:]])
-    text = "".join(next(digit_groups) if token == "0" else _unquote(token) for token in tokens)
-    fraction = "" if value.is_integer() else f".{decimals}"
-    return FormattedNumber(value, text + fraction + suffix)
+    whole_digits, _, decimals = f"{Decimal(f'{value:.15g}'):f}".partition(".")
+    fraction = f".{decimals.ljust(parsed_format.min_decimal_count, '0')}" if decimals else ""
+    whole_part, trailing_text = _fill_placeholders(parsed_format.whole_tokens, whole_digits)
+    return FormattedNumber(value, whole_part + fraction + trailing_text + parsed_format.suffix)
+
+
+def _fill_placeholders(tokens: list[str], digits: str) -> tuple[str, str]:
+    """Return the text up to the last digit, and the text after it."""
+    texts = [_unquote(token) for token in tokens]
+    indexes = [index for index, token in enumerate(tokens) if token in _PLACEHOLDERS]
+    for index in reversed(indexes):
+        # The first placeholder also takes the digits for which there is no other.
+        digit_count = len(digits) if index == indexes[0] else 1
+        texts[index] = digits[-digit_count:] or ("0" if tokens[index] == "0" else "")
+        digits = digits[:-digit_count]
+    return "".join(texts[: indexes[-1] + 1]), "".join(texts[indexes[-1] + 1 :])
 
 
 @lru_cache(maxsize=256)
-def _parse_code_format(number_format: str) -> tuple[list[str], int, str]:
-    """Return the tokens before the decimal point, the digit count after it, and the final text."""
-    match = _CODE_FORMAT.fullmatch(number_format)
+def _parse_number_format(number_format: str) -> _NumberFormat | None:
+    if number_format == "General":
+        return None
+    match = _NUMBER_FORMAT.fullmatch(_DECORATION.sub(r"\1", number_format.replace("General", "0")))
     if match is None:
-        return [], 0, ""
+        return None
     whole_part, decimals, suffix = match.groups("")
-    suffix = "".join(map(_unquote, re.findall(_LITERAL, suffix)))
-    return re.findall(_TOKEN, whole_part), len(decimals), suffix
+    tokens = re.findall(_TOKEN, whole_part)
+    if not any(token in _PLACEHOLDERS for token in tokens):
+        return None
+    return _NumberFormat(
+        tokens, len(decimals), "".join(map(_unquote, re.findall(_LITERAL, suffix)))
+    )
 
 
 def _unquote(token: str) -> str:

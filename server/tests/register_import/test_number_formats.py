@@ -31,7 +31,10 @@ def build_formatted_workbook(column, value, number_format):
         (1.1, "0.00", "1.10"),
         (1.125, "0.00", "1.125"),
         (21, "0.00", "21"),
-        (21, "#,##0", "21"),
+        (100231, "#,##0", "100231"),
+        (1234, "##-##", "12-34"),
+        (21, '"C-"#000;[Red]-0', "C-021"),
+        (21, "_-* #,##0_-", "21"),
     ],
 )
 def test_reads_a_code_with_its_format(admin, value, number_format, expected_code):
@@ -50,7 +53,14 @@ def test_reads_a_chainage_by_its_value(admin, value, number_format):
 
 @pytest.mark.parametrize(
     ("column", "value", "number_format", "expected_text"),
-    [("diameter_mm", 6, '0" in"', "6 in"), ("chainage_m", 1.25, r'0.00\ "km"', "1.25 km")],
+    [
+        ("diameter_mm", 6, '0" in"', "6 in"),
+        ("chainage_m", 1.25, r'0.00\ "km"', "1.25 km"),
+        ("chainage_m", 1.234, '0.0" km"', "1.234 km"),
+        ("chainage_m", 1.25, '#.##" km"', "1.25 km"),
+        ("chainage_m", 1.25, 'General" km"', "1.25 km"),
+        ("chainage_m", 1250, '#,##0" ft";[Red]-#,##0" ft"', "1250 ft"),
+    ],
 )
 def test_refuses_a_number_shown_in_another_unit(admin, column, value, number_format, expected_text):
     [error] = list_row_errors(admin, build_formatted_workbook(column, value, number_format))
