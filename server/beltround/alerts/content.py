@@ -7,6 +7,7 @@ from beltround.core.dates import format_day_and_time
 from beltround.core.text import collapse_whitespace
 from beltround.events.schemas import Event, EventStation
 from beltround.idlers.labels import format_chainage, format_slot
+from beltround.sites.labels import describe_conveyor
 from beltround.sites.models import SiteModel
 from beltround.web.rendering import render_template
 
@@ -42,7 +43,8 @@ def build_alert_content(event: Event, site: SiteModel, public_url: str) -> Alert
 
 
 def _list_details(event: Event, site: SiteModel) -> list[tuple[str, str]]:
-    details = [("Site", site.name), ("Conveyor", f"{event.conveyor_code} · {event.conveyor_name}")]
+    conveyor = describe_conveyor(event.conveyor_code, event.conveyor_name)
+    details = [("Site", site.name), ("Conveyor", conveyor)]
     if event.station:
         details.append(("Station", describe_station(event.station)))
     if fault := event.fault:

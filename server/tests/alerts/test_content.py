@@ -2,6 +2,7 @@ import pytest
 from sqlalchemy import update
 
 from beltround.events.models import EventModel
+from beltround.sites.models import ConveyorModel
 from tests.support.environment import PUBLIC_URL
 from tests.support.idlers import get_roller, log_fault
 from tests.support.records import create_event
@@ -51,6 +52,12 @@ def test_email_says_what_where_and_who(deliver_event, inbox, subtype):
         event_url,
     ]
     assert [text for text in expected_texts if text not in get_body(inbox, subtype)] == []
+
+
+def test_email_omits_a_conveyor_name_that_repeats_the_code(deliver_event, inbox, site, run_sql):
+    run_sql(update(ConveyorModel).where(ConveyorModel.id == site.conveyor_id).values(name="CV-101"))
+    deliver_event()
+    assert "Conveyor: CV-101" in get_body(inbox, "plain").splitlines()
 
 
 def test_markup_stays_text(deliver_event, inbox):

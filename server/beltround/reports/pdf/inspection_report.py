@@ -37,6 +37,7 @@ from beltround.reports.pdf.photos import prepare_photos
 from beltround.reports.pdf.theme import build_paragraph
 from beltround.reports.report_items import ReportItem, list_findings, list_report_items
 from beltround.reports.schemas import InspectionReport
+from beltround.sites.labels import describe_conveyor
 
 # ASCII85 encoding, the default, makes photos a quarter larger and is slow in pure Python.
 rl_config.useA85 = 0
@@ -78,9 +79,7 @@ def _build_content(report: InspectionReport, photo_paths: PhotoPaths) -> Iterato
     items = list_report_items(inspection)
     yield Spacer(0, page.HEADER_HEIGHT + 6 * mm)
     yield build_paragraph(inspection.template_name, 19, is_bold=True)
-    # An imported conveyor is named by its code until it is renamed.
-    code, name = inspection.conveyor_code, inspection.conveyor_name
-    conveyor = code if name == code else f"{code} · {name}"
+    conveyor = describe_conveyor(inspection.conveyor_code, inspection.conveyor_name)
     yield build_paragraph(conveyor, 12, theme.SECONDARY_TEXT)
     yield Spacer(0, 4 * mm)
     yield _build_facts(report)
