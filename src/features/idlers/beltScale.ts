@@ -11,7 +11,7 @@ export interface JumpTarget {
   stationId?: string;
 }
 
-export interface FaultMarker extends Required<JumpTarget> {
+interface FaultMarker extends Required<JumpTarget> {
   x: number;
   isReturn: boolean;
   severity: FaultSeverity;

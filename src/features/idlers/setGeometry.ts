@@ -17,7 +17,7 @@ export interface RollerShape {
   angle: number;
 }
 
-export interface SetGeometry {
+interface SetGeometry {
   height: number;
   beltPoints: string;
   rollers: RollerShape[];

@@ -49,7 +49,7 @@ export interface ConveyorSummary extends Conveyor {
   faults: StationFault[];
 }
 
-export interface StationDetail extends StationSnapshot {
+interface StationDetail extends StationSnapshot {
   previous: StationState | null;
   next: StationState | null;
 }

@@ -14,7 +14,7 @@ export interface LabelDestination {
 
 export type LabelProblem = 'unreadable' | 'otherSite' | 'notDownloaded' | 'unknown';
 
-export type LabelResolution =
+type LabelResolution =
   | { destination: LabelDestination; problem?: undefined }
   | { destination?: undefined; problem: LabelProblem };
 

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { colors, radius, spacing, tones, touchTarget, typography } from '../theme';
 import { matchSuggestions } from '../utils/text';
+import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -65,11 +66,7 @@ export function AutocompleteInput(props: AutocompleteInputProps) {
           </Touchable>
         ))}
       </View>
-      {Boolean(error) && (
-        <Text variant="label" role="alert" color={tones.critical.text}>
-          {error}
-        </Text>
-      )}
+      {error !== undefined && <FieldError message={error} />}
       {value.length >= maxLength * LENGTH_WARNING_FRACTION && (
         <Text variant="caption" align="right">
           {t('input.length', { length: value.length, maxLength })}

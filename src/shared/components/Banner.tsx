@@ -1,8 +1,9 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
 import { radius, spacing, type Tone, tones, touchTarget } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,9 +18,9 @@ export function Banner({ tone, icon, message, action }: BannerProps) {
   const { isStacked } = useTextLayout();
   const { text, background } = tones[tone];
   return (
-    <View
+    <LiveRegion
+      message={message}
       role={tone === 'critical' ? 'alert' : undefined}
-      aria-live="polite"
       style={[styles.banner, isStacked && styles.stacked, { backgroundColor: background }]}
     >
       <Icon name={icon} size={20} color={text} />
@@ -33,7 +34,7 @@ export function Banner({ tone, icon, message, action }: BannerProps) {
           </Text>
         </Touchable>
       )}
-    </View>
+    </LiveRegion>
   );
 }
 

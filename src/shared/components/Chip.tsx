@@ -1,10 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-import { useDevice } from '../session/contexts';
 import { colors, radius, spacing, touchTarget } from '../theme';
 import { Icon } from './Icon';
+import { SelectionControl } from './SelectionControl';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
@@ -15,23 +14,19 @@ interface ChipProps {
 }
 
 export function Chip({ label, isSelected, onPress, opensMenu = false }: ChipProps) {
-  const { systemUi } = useDevice();
   const color = isSelected ? colors.onPrimary : colors.text;
   return (
-    <Touchable
+    <SelectionControl
       role={opensMenu ? 'button' : 'radio'}
       aria-checked={opensMenu ? undefined : isSelected}
-      onPress={() => {
-        systemUi.playSelectionHaptic();
-        onPress();
-      }}
+      onPress={onPress}
       style={[styles.chip, isSelected && styles.selected]}
     >
       <Text variant="label" color={color}>
         {label}
       </Text>
       {opensMenu && <Icon name="chevron-down" size={18} color={color} />}
-    </Touchable>
+    </SelectionControl>
   );
 }
 

@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { useDevice } from '../session/contexts';
 import { colors, radius, spacing, type Tone, tones, touchTarget } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { SelectionControl } from './SelectionControl';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface ChoiceButtonProps {
   label: string;
@@ -25,7 +24,6 @@ export function ChoiceButton({
   isSelected,
   onPress,
 }: ChoiceButtonProps) {
-  const { systemUi } = useDevice();
   const { isStacked } = useTextLayout();
   const { text, background } = tones[tone];
   const icons = {
@@ -37,15 +35,12 @@ export function ChoiceButton({
     ),
   };
   return (
-    <Touchable
+    <SelectionControl
       role="radio"
       aria-checked={isSelected}
       aria-label={label}
       accessibilityHint={effect}
-      onPress={() => {
-        systemUi.playSelectionHaptic();
-        onPress();
-      }}
+      onPress={onPress}
       style={[
         styles.choice,
         isStacked && styles.stacked,
@@ -69,7 +64,7 @@ export function ChoiceButton({
         )}
       </View>
       {!isStacked && icons.selection}
-    </Touchable>
+    </SelectionControl>
   );
 }
 

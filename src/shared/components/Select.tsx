@@ -1,65 +1,30 @@
-import { memo, type ReactElement, type ReactNode, useMemo, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
+import { type ReactNode, useMemo, useRef, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { showDialog } from '../../store/useDialogStore';
 import { useIsVoiceOverOn } from '../hooks/useIsVoiceOverOn';
 import { useDevice } from '../session/contexts';
-import { colors, radius, shadows, spacing, touchTarget } from '../theme';
-import { joinParts } from '../utils/text';
-import { Icon } from './Icon';
+import { colors, radius, shadows, spacing } from '../theme';
+import { type SelectOption, SelectOptionRow } from './SelectOptionRow';
 import { Text } from './Text';
+import { type MenuProps, VoiceOverMenu } from './VoiceOverMenu';
 
 const MENU_WIDTH = 320;
 const SEARCH_MENU_WIDTH = 480;
 
-export interface SelectOption<Value extends string> {
-  value: Value;
-  label: string;
-  description?: string;
-  leading?: ReactNode;
-}
-
-interface SelectProps<Value extends string> {
-  /** Names the list for screen readers. */
-  label: string;
-  options: SelectOption<Value>[];
-  value: Value | null;
-  onChange: (value: Value) => void;
+interface SelectProps<Value extends string> extends MenuProps<Value> {
   /** The control that opens the list. Dropdown's own has no role and no pressed state. */
   renderTrigger: (open: () => void) => ReactNode;
-  /** A field above the list, from which the caller derives `options`. */
-  search?: { field: ReactElement; emptyMessage: string; onClose: () => void };
 }
 
-const OptionRow = memo(function OptionRow({
-  option,
-  isSelected,
-}: {
-  option: SelectOption<string>;
-  isSelected?: boolean;
-}) {
-  return (
-    <View accessible role="menuitem" aria-selected={isSelected} style={styles.option}>
-      {option.leading}
-      <View style={styles.optionText}>
-        <Text variant="row">{option.label}</Text>
-        {option.description !== undefined && <Text variant="secondary">{option.description}</Text>}
-      </View>
-      {isSelected && <Icon name="check" color={colors.primary} />}
-    </View>
-  );
-});
-
 export function Select<Value extends string>(props: SelectProps<Value>) {
-  const { t } = useTranslation();
   const { systemUi } = useDevice();
   const { width, height, fontScale } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null);
   const insets = useSafeAreaInsets();
   const isVoiceOverOn = useIsVoiceOverOn();
+  const [isVoiceOverMenuOpen, setIsVoiceOverMenuOpen] = useState(false);
   const { options, search } = props;
   // Copies, because Dropdown writes to its items.
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
@@ -68,25 +33,14 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
     width - 2 * spacing.lg,
   );
 
-  /** Dropdown wraps its menu in one accessible view, so VoiceOver cannot focus the options. */
-  async function selectInDialog() {
-    const value = await showDialog({
-      icon: 'format-list-bulleted',
-      tone: 'ok',
-      title: props.label,
-      actions: options.map((option) => ({
-        label: joinParts(option.label, option.description),
-        value: option.value,
-        variant: option.value === props.value ? 'primary' : 'secondary',
-      })),
-      cancelLabel: t('actions.cancel'),
-    });
-    if (value !== null) props.onChange(value);
+  function openMenu() {
+    if (isVoiceOverOn) setIsVoiceOverMenuOpen(true);
+    else dropdownRef.current?.open();
   }
 
-  function openMenu() {
-    if (isVoiceOverOn && !search) void selectInDialog();
-    else dropdownRef.current?.open();
+  function closeVoiceOverMenu() {
+    setIsVoiceOverMenuOpen(false);
+    search?.onClose();
   }
 
   return (
@@ -138,9 +92,10 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
           ),
         }}
         renderItem={(option: SelectOption<Value>, isSelected) => (
-          <OptionRow option={option} isSelected={isSelected} />
+          <SelectOptionRow option={option} isSelected={isSelected} />
         )}
       />
+      {isVoiceOverMenuOpen && <VoiceOverMenu {...props} onClose={closeVoiceOverMenu} />}
       {/* eslint-disable-next-line react-hooks/refs -- the ref is read on a tap, not during render */}
       {props.renderTrigger(openMenu)}
     </View>
@@ -161,14 +116,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   title: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  option: {
-    minHeight: touchTarget.button,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
   emptyMessage: { padding: spacing.lg, paddingTop: spacing.xs },
-  optionText: { flex: 1 },
 });

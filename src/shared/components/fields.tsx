@@ -2,9 +2,9 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { useDevice } from '../session/contexts';
 import { colors, radius, spacing, tones, touchTarget } from '../theme';
 import { Icon, type IconName } from './Icon';
+import { SelectionControl } from './SelectionControl';
 import { Stack } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -62,18 +62,14 @@ interface CheckboxFieldProps {
 }
 
 export function CheckboxField({ label, description, isChecked, onChange }: CheckboxFieldProps) {
-  const { systemUi } = useDevice();
   const { isStacked } = useTextLayout();
   return (
-    <Touchable
+    <SelectionControl
       role="checkbox"
       aria-checked={isChecked}
       aria-label={label}
       accessibilityHint={description}
-      onPress={() => {
-        systemUi.playSelectionHaptic();
-        onChange(!isChecked);
-      }}
+      onPress={() => onChange(!isChecked)}
       style={[fieldStyles.field, isStacked && styles.stacked, isChecked && styles.checked]}
     >
       <View style={isStacked ? styles.wide : styles.fill}>
@@ -85,7 +81,7 @@ export function CheckboxField({ label, description, isChecked, onChange }: Check
         size={26}
         color={isChecked ? colors.primary : colors.controlBorder}
       />
-    </Touchable>
+    </SelectionControl>
   );
 }
 

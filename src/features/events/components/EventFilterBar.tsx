@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Chip } from '../../../shared/components/Chip';
-import { Select, type SelectOption } from '../../../shared/components/Select';
+import { Select } from '../../../shared/components/Select';
+import type { SelectOption } from '../../../shared/components/SelectOptionRow';
 import { WrapRow } from '../../../shared/components/Stack';
 import { type EventFilters, PRIORITY_FILTERS, STATUS_FILTERS } from '../eventFilters';
 

@@ -6,12 +6,11 @@ import type { RollerSlot } from '../../../shared/api/types';
 import { RowCard } from '../../../shared/components/Card';
 import { Chip } from '../../../shared/components/Chip';
 import { Icon } from '../../../shared/components/Icon';
+import { SelectionControl } from '../../../shared/components/SelectionControl';
 import { WrapRow } from '../../../shared/components/Stack';
 import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
 import type { RollerState } from '../../../shared/database/schema';
 import { useTextLayout } from '../../../shared/hooks/useTextLayout';
-import { useDevice } from '../../../shared/session/contexts';
 import { colors, spacing, tones } from '../../../shared/theme';
 import { joinParts } from '../../../shared/utils/text';
 import { getSetGeometry, SET_WIDTH } from '../setGeometry';
@@ -50,7 +49,6 @@ export function CrossSectionCard({ footer, ...props }: SlotPickerProps & { foote
 /** One touch target over each roller of the drawing, down to its label. */
 function SlotColumns({ rollers, selectedSlot, onSelect }: SlotPickerProps) {
   const { t } = useTranslation();
-  const { systemUi } = useDevice();
   const slots = new Set([...getSetGeometry(rollers).rollers, ...rollers].map(({ slot }) => slot));
   return (
     <View style={styles.columns}>
@@ -60,15 +58,12 @@ function SlotColumns({ rollers, selectedSlot, onSelect }: SlotPickerProps) {
         const { label, icon, tone } = describeStatus(roller);
         const isSelected = slot === selectedSlot;
         return (
-          <Touchable
+          <SelectionControl
             key={slot}
             role="radio"
             aria-checked={isSelected}
             aria-label={joinParts(t(`idlers.slots.${slot}`), label)}
-            onPress={() => {
-              systemUi.playSelectionHaptic();
-              onSelect(slot);
-            }}
+            onPress={() => onSelect(slot)}
             style={styles.column}
           >
             <Text
@@ -81,7 +76,7 @@ function SlotColumns({ rollers, selectedSlot, onSelect }: SlotPickerProps) {
             {roller.openFaults.length > 0 && (
               <Icon name={icon} size={15} color={tones[tone].text} />
             )}
-          </Touchable>
+          </SelectionControl>
         );
       })}
     </View>

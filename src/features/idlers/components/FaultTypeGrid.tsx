@@ -3,9 +3,8 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { FaultType } from '../../../shared/api/types';
 import { Icon, type IconName } from '../../../shared/components/Icon';
+import { SelectionControl } from '../../../shared/components/SelectionControl';
 import { Text } from '../../../shared/components/Text';
-import { Touchable } from '../../../shared/components/Touchable';
-import { useDevice } from '../../../shared/session/contexts';
 import { colors, radius, spacing } from '../../../shared/theme';
 
 // At font scale 1. The grid drops to two columns, then one, as the text grows.
@@ -28,7 +27,6 @@ interface FaultTypeGridProps {
 
 export function FaultTypeGrid({ value, onChange }: FaultTypeGridProps) {
   const { t } = useTranslation();
-  const { systemUi } = useDevice();
   const { width, fontScale } = useWindowDimensions();
   const fittingCount = Math.floor((width - 3 * spacing.lg) / (MIN_TILE_WIDTH * fontScale));
   const columnCount = Math.min(Math.max(fittingCount, 1), MAX_COLUMN_COUNT);
@@ -41,22 +39,19 @@ export function FaultTypeGrid({ value, onChange }: FaultTypeGridProps) {
         const color = isSelected ? colors.primary : colors.text;
         const label = t(`idlers.faultTypes.${type}`);
         return (
-          <Touchable
+          <SelectionControl
             key={type}
             role="radio"
             aria-checked={isSelected}
             aria-label={label}
-            onPress={() => {
-              systemUi.playSelectionHaptic();
-              onChange(type);
-            }}
+            onPress={() => onChange(type)}
             style={[styles.tile, { flexBasis }, isSelected && styles.selected]}
           >
             <Icon name={FAULT_TYPE_ICONS[type]} size={26} color={color} />
             <Text variant="label" color={color} align="center">
               {label}
             </Text>
-          </Touchable>
+          </SelectionControl>
         );
       })}
     </View>

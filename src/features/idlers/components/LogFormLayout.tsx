@@ -3,6 +3,7 @@ import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../shared/components/Button';
+import { LiveRegion } from '../../../shared/components/LiveRegion';
 import { NotSavedNotice } from '../../../shared/components/notices';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
@@ -66,9 +67,11 @@ export function LogFormLayout(props: LogFormLayoutProps) {
         <Stack gap="sm">
           {editor.autosave.hasFailed && <NotSavedNotice onRetry={editor.autosave.save} />}
           {blocker !== null && (
-            <Text variant="caption" align="center" aria-live="polite">
-              {blocker}
-            </Text>
+            <LiveRegion message={blocker}>
+              <Text variant="caption" align="center">
+                {blocker}
+              </Text>
+            </LiveRegion>
           )}
           <Button
             label={props.saveLabel}

@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
+import { FieldError } from '../../../shared/components/FieldError';
 import { FieldButton, LabelledField } from '../../../shared/components/fields';
 import { Text } from '../../../shared/components/Text';
 import { useDevice } from '../../../shared/session/contexts';
-import { tones } from '../../../shared/theme';
 import { formatCalendarDate } from '../../../shared/utils/dates';
 import { joinParts } from '../../../shared/utils/text';
 import type { ReplacementPlan } from '../replacementPlan';
@@ -44,11 +44,7 @@ export function ReplacementDateField({ plan, today, onChange }: ReplacementDateF
           onClose={() => setIsOpen(false)}
         />
       )}
-      {dateError && (
-        <Text variant="label" role="alert" color={tones.critical.text}>
-          {t(`idlers.replacement.dateErrors.${dateError}`)}
-        </Text>
-      )}
+      {dateError && <FieldError message={t(`idlers.replacement.dateErrors.${dateError}`)} />}
       {dateError === 'date_before_install' && roller?.installedAt && (
         <Text variant="secondary">
           {t('idlers.replacement.installedOn', {

@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { LoadingScreen } from '../../../shared/components/LoadingScreen';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { DraftPlaceholder } from '../../../shared/components/DraftPlaceholder';
 import { listParts } from '../../../shared/database/repositories/bundleRepository';
 import { findLogDraft } from '../../../shared/database/repositories/logDraftRepository';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
@@ -15,7 +12,7 @@ import { ReplacementForm } from '../components/ReplacementForm';
 export function RollerLogFormScreen({ route }: ScreenProps<'RollerLogForm'>) {
   const { t } = useTranslation();
   const { draftId, kind } = route.params;
-  const { data, error, refetch } = useLocalQuery({
+  const query = useLocalQuery({
     key: ['logDraft', draftId],
     // Read once: from then on the form holds the draft, and saving it deletes the row.
     tables: [],
@@ -25,21 +22,8 @@ export function RollerLogFormScreen({ route }: ScreenProps<'RollerLogForm'>) {
     },
   });
 
-  const title = t(`idlers.${kind}.title`);
-  if (data === undefined) return <LoadingScreen title={title} error={error} onRetry={refetch} />;
-  if (data === null) {
-    return (
-      <Screen header={<ScreenHeader title={title} />}>
-        <EmptyState
-          icon="clipboard-off-outline"
-          tone="neutral"
-          title={t('idlers.drafts.missingTitle')}
-          message={t('idlers.drafts.missingMessage')}
-        />
-      </Screen>
-    );
-  }
-  const { draft, catalogue } = data;
+  if (!query.data) return <DraftPlaceholder title={t(`idlers.${kind}.title`)} query={query} />;
+  const { draft, catalogue } = query.data;
   if (draft.kind === 'fault') return <FaultForm draft={draft} />;
   if (draft.kind === 'clearance') return <ClearanceForm draft={draft} />;
   return <ReplacementForm draft={draft} catalogue={catalogue} />;

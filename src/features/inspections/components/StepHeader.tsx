@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { LiveRegion } from '../../../shared/components/LiveRegion';
 import { ProgressBar } from '../../../shared/components/ProgressBar';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { Text } from '../../../shared/components/Text';
@@ -17,6 +18,7 @@ export function StepHeader({ draft, questionIndex, onOpenQuestions }: StepHeader
   const { t } = useTranslation();
   const number = questionIndex + 1;
   const count = draft.template.questions.length;
+  const progressLabel = t('inspections.step.progress', { number, count });
   return (
     <ScreenHeader
       title={draft.conveyor.code}
@@ -28,7 +30,7 @@ export function StepHeader({ draft, questionIndex, onOpenQuestions }: StepHeader
         onPress: onOpenQuestions,
       }}
     >
-      <View style={styles.progress}>
+      <LiveRegion message={progressLabel} style={styles.progress}>
         <View style={styles.bar}>
           <ProgressBar
             fraction={number / count}
@@ -36,15 +38,10 @@ export function StepHeader({ draft, questionIndex, onOpenQuestions }: StepHeader
             trackColor={colors.headerTrack}
           />
         </View>
-        <Text
-          variant="label"
-          color={colors.onPrimary}
-          aria-live="polite"
-          accessibilityLabel={t('inspections.step.progress', { number, count })}
-        >
+        <Text variant="label" color={colors.onPrimary} accessibilityLabel={progressLabel}>
           {`${number}/${count}`}
         </Text>
-      </View>
+      </LiveRegion>
     </ScreenHeader>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ScreenProps } from '../../../navigation/routes';
 import { Button } from '../../../shared/components/Button';
+import { DraftPlaceholder } from '../../../shared/components/DraftPlaceholder';
 import { NotSavedNotice } from '../../../shared/components/notices';
 import { Screen } from '../../../shared/components/Screen';
 import { ButtonRow } from '../../../shared/components/Stack';
@@ -12,7 +13,6 @@ import { useBackButton } from '../../../shared/hooks/useBackButton';
 import { useLocalQuery } from '../../../shared/hooks/useLocalQuery';
 import { useTapCooldown } from '../../../shared/hooks/useTapCooldown';
 import { countOutcomes } from '../../../shared/rules/answers';
-import { DraftPlaceholder } from '../components/DraftPlaceholder';
 import { QuestionForm } from '../components/QuestionForm';
 import { StepHeader } from '../components/StepHeader';
 import { BLANK_ANSWER, useDraftEditor } from '../hooks/useDraftEditor';

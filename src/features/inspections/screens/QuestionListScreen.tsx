@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScreenProps } from '../../../navigation/routes';
 import { Button } from '../../../shared/components/Button';
 import { RowCard } from '../../../shared/components/Card';
+import { DraftPlaceholder } from '../../../shared/components/DraftPlaceholder';
 import { Screen } from '../../../shared/components/Screen';
 import { ScreenHeader } from '../../../shared/components/ScreenHeader';
 import { ButtonRow } from '../../../shared/components/Stack';
@@ -13,7 +14,6 @@ import { discardRecord } from '../../../shared/sync/recordActions';
 import { confirmDeletion } from '../../../shared/utils/confirmDeletion';
 import { joinParts } from '../../../shared/utils/text';
 import { DraftAnswerRow } from '../components/DraftAnswerRow';
-import { DraftPlaceholder } from '../components/DraftPlaceholder';
 import { useLocalInspection } from '../hooks/useLocalInspection';
 
 export function QuestionListScreen({ route, navigation }: ScreenProps<'QuestionList'>) {

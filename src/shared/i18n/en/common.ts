@@ -22,6 +22,10 @@ export const common = {
     notSaved: 'Not saved. Free some storage on this phone, then retry.',
     notRefreshed: 'This may be out of date. {{cause}}',
   },
+  draft: {
+    missingTitle: 'This draft is no longer here',
+    missingMessage: 'It has been submitted or discarded.',
+  },
   unsaved: {
     title: 'Your last changes are not saved',
     message: 'The phone’s storage may be full. If you leave now, they are lost.',

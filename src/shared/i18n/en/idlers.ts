@@ -107,8 +107,6 @@ export const idlers = {
     discard: 'Discard draft',
     discardTitle: 'Discard this draft?',
     discardMessage: 'What you entered will be deleted, with any photos.',
-    missingTitle: 'This draft is no longer here',
-    missingMessage: 'It has been saved or discarded.',
     savedOffline: 'Saved. Waiting for signal.',
   },
   fault: {

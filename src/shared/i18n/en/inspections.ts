@@ -9,8 +9,6 @@ export const inspections = {
   draftFrom: 'Draft from {{day}} · {{answeredCount}} of {{questionCount}} answered',
   draftAge: '{{count}} days old',
   resume: 'Resume',
-  missingTitle: 'This draft is no longer here',
-  missingMessage: 'It has been submitted or discarded.',
   days: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow', ago: '{{count}} days ago' },
   due: {
     states: { done: 'Done', due: 'Due', overdue: 'Overdue' },

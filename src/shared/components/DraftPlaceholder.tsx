@@ -1,10 +1,10 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '../../../shared/components/EmptyState';
-import { LoadState } from '../../../shared/components/LoadState';
-import { Screen } from '../../../shared/components/Screen';
-import { ScreenHeader } from '../../../shared/components/ScreenHeader';
+import { EmptyState } from './EmptyState';
+import { LoadState } from './LoadState';
+import { Screen } from './Screen';
+import { ScreenHeader } from './ScreenHeader';
 
 /** The screen of a draft that is still loading, failed to load, or is gone. */
 export function DraftPlaceholder({ title, query }: { title: string; query: UseQueryResult }) {
@@ -17,8 +17,8 @@ export function DraftPlaceholder({ title, query }: { title: string; query: UseQu
         <EmptyState
           icon="clipboard-off-outline"
           tone="neutral"
-          title={t('inspections.missingTitle')}
-          message={t('inspections.missingMessage')}
+          title={t('draft.missingTitle')}
+          message={t('draft.missingMessage')}
         />
       )}
     </Screen>
