@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
-import { colors, radius, spacing, tones, touchTarget, typography } from '../theme';
+import { useTextLayout } from '../hooks/useTextLayout';
+import { colors, radius, spacing, tones, touchTarget, typography, useGutter } from '../theme';
 import { matchSuggestions } from '../utils/text';
 import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
@@ -31,6 +32,8 @@ export function AutocompleteInput(props: AutocompleteInputProps) {
   const { label, candidates, suggestionIcon = 'history', error, ...inputProps } = props;
   const { value, maxLength, onChangeText } = inputProps;
   const { t } = useTranslation();
+  const gutter = { paddingHorizontal: useGutter() };
+  const { isStacked } = useTextLayout();
   const [isFocused, setIsFocused] = useState(false);
   // Not tied to focus: a tap on a suggestion can blur the field before the tap lands.
   const [isSuggesting, setIsSuggesting] = useState(false);
@@ -52,16 +55,16 @@ export function AutocompleteInput(props: AutocompleteInputProps) {
           onChangeText={(text) => changeText(text, true)}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
-          style={styles.input}
+          style={[styles.input, gutter]}
         />
         {matches.map((match) => (
           <Touchable
             key={match}
             aria-label={t('input.useSuggestion', { text: match })}
             onPress={() => changeText(match, false)}
-            style={styles.suggestion}
+            style={[styles.suggestion, gutter]}
           >
-            <Icon name={suggestionIcon} size={18} />
+            {!isStacked && <Icon name={suggestionIcon} size={18} />}
             <MatchedText text={match} input={value.trim()} />
           </Touchable>
         ))}
@@ -101,7 +104,6 @@ const styles = StyleSheet.create({
   input: {
     ...typography.body,
     minHeight: touchTarget.button - 2,
-    paddingHorizontal: spacing.lg,
     paddingTop: spacing.lg,
     paddingBottom: spacing.lg,
     color: colors.text,
@@ -112,7 +114,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
     borderTopWidth: 1,
     borderTopColor: colors.divider,

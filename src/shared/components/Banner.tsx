@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.thumbnail,
   },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingHorizontal: spacing.sm },
   message: { flex: 1 },
   action: {
     minHeight: touchTarget.minimum,

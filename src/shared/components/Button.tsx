@@ -53,7 +53,7 @@ export function Button(props: ButtonProps) {
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: palette.background, borderColor: palette.border },
-        !isStacked && { flexGrow: props.grow },
+        isStacked ? styles.stacked : { flexGrow: props.grow },
       ]}
     >
       {props.isLoading && <ActivityIndicator color={palette.text} aria-hidden />}
@@ -81,5 +81,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
+  stacked: { paddingHorizontal: spacing.xs },
   compact: { minHeight: touchTarget.minimum, borderRadius: radius.input },
 });

@@ -1,10 +1,13 @@
 import { Children, Fragment, isValidElement, type PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, shadows, spacing } from '../theme';
+import { colors, radius, shadows, spacing, useGutter } from '../theme';
 
 export function Card({ children }: PropsWithChildren) {
-  return <View style={[styles.card, styles.padded]}>{children}</View>;
+  const gutter = useGutter();
+  return (
+    <View style={[styles.card, styles.padded, { paddingHorizontal: gutter }]}>{children}</View>
+  );
 }
 
 export function Divider() {
@@ -29,6 +32,6 @@ export function RowCard({ children }: PropsWithChildren) {
 
 const styles = StyleSheet.create({
   card: { backgroundColor: colors.surface, borderRadius: radius.card, boxShadow: shadows.card },
-  padded: { padding: spacing.lg, gap: spacing.md },
+  padded: { paddingVertical: spacing.lg, gap: spacing.md },
   divider: { height: 1, backgroundColor: colors.divider },
 });

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { colors, radius, spacing, type Tone, tones, touchTarget } from '../theme';
+import { colors, radius, spacing, type Tone, tones, touchTarget, useGutter } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { SelectionControl } from './SelectionControl';
 import { Text } from './Text';
@@ -25,6 +25,7 @@ export function ChoiceButton({
   onPress,
 }: ChoiceButtonProps) {
   const { isStacked } = useTextLayout();
+  const gutter = useGutter();
   const { text, background } = tones[tone];
   const icons = {
     outcome: <Icon name={icon} size={26} color={text} />,
@@ -43,6 +44,8 @@ export function ChoiceButton({
       onPress={onPress}
       style={[
         styles.choice,
+        // The padding gives way to the thicker border, so that the label does not move.
+        { paddingHorizontal: isSelected ? gutter - 1 : gutter },
         isStacked && styles.stacked,
         isSelected && [styles.selected, { borderColor: text, backgroundColor: background }],
       ]}
@@ -74,15 +77,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm + 1,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  // The padding gives way to the thicker border, so that the label does not move.
-  selected: { borderWidth: 2, paddingHorizontal: spacing.lg - 1, paddingVertical: spacing.sm },
+  selected: { borderWidth: 2, paddingVertical: spacing.sm },
   stacked: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.xs },
   iconRow: { flexDirection: 'row', justifyContent: 'space-between' },
   text: { flex: 1 },

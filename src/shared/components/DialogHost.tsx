@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { dismissDialog, useDialogStore } from '../../store/useDialogStore';
 import { useBackButton } from '../hooks/useBackButton';
-import { colors, radius, spacing } from '../theme';
+import { colors, radius, spacing, useGutter } from '../theme';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
 import { Stack } from './Stack';
@@ -20,6 +20,7 @@ const ENTER_DURATION_MS = 180;
 export function DialogHost({ children }: PropsWithChildren) {
   const dialog = useDialogStore((state) => state.dialog);
   const insets = useSafeAreaInsets();
+  const gutter = useGutter();
   const isOpen = dialog !== null;
   useBackButton(isOpen, dismissDialog);
   useEffect(() => {
@@ -53,7 +54,7 @@ export function DialogHost({ children }: PropsWithChildren) {
             <ScrollView
               contentContainerStyle={[
                 styles.content,
-                { paddingBottom: spacing.lg + insets.bottom },
+                { paddingHorizontal: gutter, paddingBottom: spacing.lg + insets.bottom },
               ]}
             >
               <IconTile icon={dialog.icon} tone={dialog.tone} size={56} isRound />
@@ -89,5 +90,5 @@ const styles = StyleSheet.create({
     borderTopRightRadius: radius.sheet,
     backgroundColor: colors.surface,
   },
-  content: { gap: spacing.lg, paddingTop: spacing.xl, paddingHorizontal: 20 },
+  content: { gap: spacing.lg, paddingTop: spacing.xl },
 });

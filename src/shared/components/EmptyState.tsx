@@ -29,7 +29,7 @@ export function EmptyState({ icon, tone = 'ok', title, message, action }: EmptyS
         </Text>
       </View>
       {action && (
-        <View style={styles.action}>
+        <View style={isStacked ? styles.stackedAction : styles.action}>
           <Button variant="secondary" icon="refresh" {...action} />
         </View>
       )}
@@ -41,5 +41,6 @@ const styles = StyleSheet.create({
   container: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
   padded: { paddingHorizontal: spacing.xl, paddingVertical: 2 * spacing.xl },
   text: { alignSelf: 'stretch', gap: spacing.sm },
+  stackedAction: { alignSelf: 'stretch' },
   action: { minWidth: 180, maxWidth: '100%' },
 });

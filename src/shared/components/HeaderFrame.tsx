@@ -3,15 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { headerGradient, radius, spacing } from '../theme';
+import { headerGradient, radius, spacing, useGutter } from '../theme';
 import { BrandGradient } from './BrandGradient';
 
 /** The gradient behind a header. A fixed header reaches up under the status bar. */
 export function HeaderFrame({ children }: PropsWithChildren) {
   const insets = useSafeAreaInsets();
+  const gutter = useGutter();
   const { isHeaderFixed } = useTextLayout();
   const paddingTop = spacing.md + (isHeaderFixed ? insets.top : 0);
-  return <BrandGradient style={[styles.frame, { paddingTop }]}>{children}</BrandGradient>;
+  return (
+    <BrandGradient style={[styles.frame, { paddingTop, paddingHorizontal: gutter }]}>
+      {children}
+    </BrandGradient>
+  );
 }
 
 /** Keeps the status bar readable while the header scrolls with the content. */
@@ -23,7 +28,6 @@ export function StatusBarBackground() {
 const styles = StyleSheet.create({
   frame: {
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
     borderBottomLeftRadius: radius.header,
     borderBottomRightRadius: radius.header,

@@ -2,7 +2,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { spacing, touchTarget } from '../theme';
+import { spacing, touchTarget, useGutter } from '../theme';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -21,6 +21,7 @@ interface ListRowProps extends PropsWithChildren {
 export function ListRow(props: ListRowProps) {
   const { leading, trailing, footer, onPress, hasChevron = onPress !== undefined } = props;
   const { isStacked } = useTextLayout();
+  const rowStyle = [styles.row, { paddingHorizontal: useGutter() }];
   const content = (
     <>
       <View style={[styles.line, props.isTopAligned && styles.topAligned]}>
@@ -36,11 +37,11 @@ export function ListRow(props: ListRowProps) {
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
+    <Touchable onPress={() => onPress()} style={rowStyle}>
       {content}
     </Touchable>
   ) : (
-    <View style={styles.row}>{content}</View>
+    <View style={rowStyle}>{content}</View>
   );
 }
 
@@ -49,7 +50,6 @@ const styles = StyleSheet.create({
     minHeight: touchTarget.button,
     justifyContent: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },

@@ -26,8 +26,9 @@ const styles = StyleSheet.create({
   pill: {
     maxWidth: '100%',
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
     borderRadius: radius.card,

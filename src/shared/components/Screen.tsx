@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { colors, shadows, spacing, touchTarget } from '../theme';
+import { colors, shadows, spacing, touchTarget, useGutter } from '../theme';
 import { MAX_SUGGESTION_COUNT } from './AutocompleteInput';
 import { StatusBarBackground } from './HeaderFrame';
 
@@ -21,11 +21,12 @@ interface ScreenProps extends PropsWithChildren, Pick<ScrollViewProps, 'refreshC
 /** The scaffold of every stack screen. With large text, header and footer scroll with the content. */
 export function Screen({ header, footer, contentKey, refreshControl, children }: ScreenProps) {
   const insets = useSafeAreaInsets();
+  const gutter = { paddingHorizontal: useGutter() };
   const { isHeaderFixed, isFooterFixed } = useTextLayout();
   const [footerHeight, setFooterHeight] = useState(0);
   const hasFixedFooter = Boolean(footer) && isFooterFixed;
   const bottomInset = { paddingBottom: spacing.lg + insets.bottom };
-  const footerView = <View style={[styles.footer, bottomInset]}>{footer}</View>;
+  const footerView = <View style={[styles.footer, gutter, bottomInset]}>{footer}</View>;
 
   return (
     <View style={styles.screen}>
@@ -38,7 +39,7 @@ export function Screen({ header, footer, contentKey, refreshControl, children }:
         contentContainerStyle={styles.scrollContent}
       >
         {!isHeaderFixed && header}
-        <View style={[styles.content, !footer && bottomInset]}>{children}</View>
+        <View style={[styles.content, gutter, !footer && bottomInset]}>{children}</View>
         {Boolean(footer) && !isFooterFixed && footerView}
       </KeyboardAwareScrollView>
       {hasFixedFooter && (
@@ -56,11 +57,10 @@ export function Screen({ header, footer, contentKey, refreshControl, children }:
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.canvas },
   scrollContent: { flexGrow: 1 },
-  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  content: { flexGrow: 1, gap: spacing.md, paddingVertical: spacing.lg },
   footer: {
     gap: spacing.md,
     paddingTop: spacing.md,
-    paddingHorizontal: spacing.lg,
     backgroundColor: colors.surface,
     boxShadow: shadows.footer,
   },

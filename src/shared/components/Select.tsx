@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsVoiceOverOn } from '../hooks/useIsVoiceOverOn';
 import { useDevice } from '../session/contexts';
-import { colors, radius, shadows, spacing } from '../theme';
+import { colors, radius, shadows, spacing, useGutter } from '../theme';
 import { type SelectOption, SelectOptionRow } from './SelectOptionRow';
 import { Text } from './Text';
 import { type MenuProps, VoiceOverMenu } from './VoiceOverMenu';
@@ -23,6 +23,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   const { width, height, fontScale } = useWindowDimensions();
   const dropdownRef = useRef<IDropdownRef>(null);
   const insets = useSafeAreaInsets();
+  const gutter = useGutter();
   const isVoiceOverOn = useIsVoiceOverOn();
   const [isVoiceOverMenuOpen, setIsVoiceOverMenuOpen] = useState(false);
   const { options, search } = props;
@@ -30,7 +31,7 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
   const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
   const menuWidth = Math.min(
     (search ? SEARCH_MENU_WIDTH : MENU_WIDTH) * fontScale,
-    width - 2 * spacing.lg,
+    width - 2 * gutter,
   );
 
   function openMenu() {
@@ -79,14 +80,15 @@ export function Select<Value extends string>(props: SelectProps<Value>) {
         flatListProps={{
           role: 'menu',
           accessibilityLabel: props.label,
+          contentContainerStyle: styles.list,
           keyboardDismissMode: 'on-drag',
           ListEmptyComponent: (
-            <Text variant="secondary" style={styles.emptyMessage}>
+            <Text variant="secondary" style={[styles.emptyMessage, { paddingHorizontal: gutter }]}>
               {search?.emptyMessage}
             </Text>
           ),
           ListHeaderComponent: search ? null : (
-            <Text variant="section" style={styles.title}>
+            <Text variant="section" style={[styles.title, { paddingHorizontal: gutter }]}>
               {props.label}
             </Text>
           ),
@@ -115,6 +117,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
     boxShadow: shadows.floating,
   },
-  title: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.sm },
-  emptyMessage: { padding: spacing.lg, paddingTop: spacing.xs },
+  list: { paddingBottom: spacing.sm },
+  title: { paddingTop: spacing.lg, paddingBottom: spacing.sm },
+  emptyMessage: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing, touchTarget } from '../theme';
+import { colors, spacing, touchTarget, useGutter } from '../theme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -19,8 +19,14 @@ interface SelectOptionRowProps {
 
 export const SelectOptionRow = memo(function SelectOptionRow(props: SelectOptionRowProps) {
   const { option, isSelected } = props;
+  const gutter = useGutter();
   return (
-    <View accessible role="menuitem" aria-selected={isSelected} style={styles.row}>
+    <View
+      accessible
+      role="menuitem"
+      aria-selected={isSelected}
+      style={[styles.row, { paddingHorizontal: gutter }]}
+    >
       {option.leading}
       <View style={styles.text}>
         <Text variant="row">{option.label}</Text>
@@ -37,7 +43,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
   text: { flex: 1 },

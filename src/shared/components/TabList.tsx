@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRefreshControl } from '../hooks/useRefreshControl';
-import { colors, spacing } from '../theme';
+import { colors, spacing, useGutter } from '../theme';
 
 interface TabChrome {
   /** The Home header, when large text makes it scroll with the list. */
@@ -33,7 +33,8 @@ export function TabList<Item>(props: TabListProps<Item>) {
   const { items, renderItem, header, placeholder, isLoadingMore, itemGap, ...listProps } = props;
   const { scrollingHeader, notices } = use(TabChromeContext);
   const insets = useSafeAreaInsets();
-  const itemStyle = [styles.gutter, { paddingBottom: itemGap ?? spacing.md }];
+  const gutter = { paddingHorizontal: useGutter() };
+  const itemStyle = [gutter, { paddingBottom: itemGap ?? spacing.md }];
   return (
     <FlashList
       data={items}
@@ -41,13 +42,13 @@ export function TabList<Item>(props: TabListProps<Item>) {
       ListHeaderComponent={
         <>
           {scrollingHeader}
-          <View style={[styles.gutter, styles.header]}>
+          <View style={[gutter, styles.header]}>
             {notices}
             {header}
           </View>
         </>
       }
-      ListEmptyComponent={<View style={styles.gutter}>{placeholder}</View>}
+      ListEmptyComponent={<View style={gutter}>{placeholder}</View>}
       ListFooterComponent={
         <View style={{ paddingBottom: spacing.md + insets.bottom }}>
           {isLoadingMore && <ActivityIndicator color={colors.primary} />}
@@ -63,6 +64,5 @@ export function TabList<Item>(props: TabListProps<Item>) {
 }
 
 const styles = StyleSheet.create({
-  gutter: { paddingHorizontal: spacing.lg },
   header: { gap: spacing.md, paddingTop: spacing.lg, paddingBottom: spacing.md },
 });

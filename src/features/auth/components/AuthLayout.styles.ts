@@ -4,7 +4,7 @@ import { colors, radius, shadows, spacing } from '../../../shared/theme';
 
 export const styles = StyleSheet.create({
   fill: { flex: 1 },
-  content: { flexGrow: 1, padding: spacing.lg },
+  content: { flexGrow: 1, paddingVertical: spacing.lg },
   brand: {
     flexGrow: 1,
     alignItems: 'center',
@@ -23,7 +23,7 @@ export const styles = StyleSheet.create({
     maxWidth: 480,
     alignSelf: 'center',
     gap: spacing.lg,
-    padding: 20,
+    paddingVertical: 20,
     borderRadius: radius.sheet,
     backgroundColor: colors.surface,
   },

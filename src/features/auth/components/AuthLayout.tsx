@@ -6,16 +6,17 @@ import { SafeAreaView } from 'react-native-safe-area-context';
 import { BrandGradient } from '../../../shared/components/BrandGradient';
 import { Logo } from '../../../shared/components/Logo';
 import { Text } from '../../../shared/components/Text';
-import { colors } from '../../../shared/theme';
+import { colors, spacing, useGutter } from '../../../shared/theme';
 import { styles } from './AuthLayout.styles';
 
 /** The logo on the full gradient, above a card that holds `children`. */
 export function AuthLayout({ children }: PropsWithChildren) {
   const { t } = useTranslation();
+  const gutter = useGutter();
   return (
     <BrandGradient style={styles.fill}>
       <SafeAreaView style={styles.fill}>
-        <ScrollView contentContainerStyle={styles.content}>
+        <ScrollView contentContainerStyle={[styles.content, { paddingHorizontal: gutter }]}>
           <View style={styles.brand}>
             <View style={styles.logoTile}>
               <Logo size={112} />
@@ -27,7 +28,7 @@ export function AuthLayout({ children }: PropsWithChildren) {
               {t('auth.tagline')}
             </Text>
           </View>
-          <View style={styles.card}>{children}</View>
+          <View style={[styles.card, { paddingHorizontal: gutter + spacing.xs }]}>{children}</View>
         </ScrollView>
       </SafeAreaView>
     </BrandGradient>

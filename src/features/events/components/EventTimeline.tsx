@@ -6,11 +6,13 @@ import { Card } from '../../../shared/components/Card';
 import { SectionLabel } from '../../../shared/components/SectionLabel';
 import { Text } from '../../../shared/components/Text';
 import { useNow } from '../../../shared/hooks/useNow';
+import { useTextLayout } from '../../../shared/hooks/useTextLayout';
 import { colors, radius, spacing } from '../../../shared/theme';
 import { formatDayAndTime } from '../../../shared/utils/dates';
 
 export function EventTimeline({ event, timezone }: { event: SiteEvent; timezone: string }) {
   const { t } = useTranslation('translation', { keyPrefix: 'events.timeline' });
+  const { isStacked } = useTextLayout();
   const now = useNow();
   const steps = [
     { time: event.loggedAt, label: t('logged', { name: event.loggedByName }) },
@@ -33,10 +35,12 @@ export function EventTimeline({ event, timezone }: { event: SiteEvent; timezone:
             const isLast = index === steps.length - 1;
             return (
               <View key={label} accessible style={styles.step}>
-                <View style={styles.rail}>
-                  <View style={[styles.dot, isLast && styles.currentDot]} />
-                  {!isLast && <View style={styles.line} />}
-                </View>
+                {!isStacked && (
+                  <View style={styles.rail}>
+                    <View style={[styles.dot, isLast && styles.currentDot]} />
+                    {!isLast && <View style={styles.line} />}
+                  </View>
+                )}
                 <View style={[styles.text, !isLast && styles.spaced]}>
                   <Text variant="row">{label}</Text>
                   <Text variant="secondary">{formatDayAndTime(time, timezone, now)}</Text>

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { Icon, type IconName } from '../../../shared/components/Icon';
 import { Touchable } from '../../../shared/components/Touchable';
-import { colors, radius, shadows, spacing, touchTarget } from '../../../shared/theme';
+import { colors, radius, shadows, spacing, touchTarget, useGutter } from '../../../shared/theme';
 import { COMPACT_BAR_HEIGHT, type ListPosition } from '../hooks/useStationListScroll';
 
 interface CompactBarProps extends PropsWithChildren {
@@ -17,9 +17,10 @@ interface CompactBarProps extends PropsWithChildren {
 /** Keeps the belt strip and the search in reach once the list's header has scrolled away. */
 export function CompactBar({ position, strip, onScrollToTop, children }: CompactBarProps) {
   const { t } = useTranslation();
+  const gutter = useGutter();
   if (!useStore(position, (state) => state.isHeaderHidden)) return null;
   return (
-    <View style={styles.backdrop}>
+    <View style={[styles.backdrop, { paddingHorizontal: gutter }]}>
       <View style={styles.bar}>
         <BarButton
           icon="arrow-collapse-up"
@@ -48,7 +49,6 @@ const styles = StyleSheet.create({
     left: 0,
     right: 0,
     height: COMPACT_BAR_HEIGHT,
-    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     backgroundColor: colors.canvas,
   },

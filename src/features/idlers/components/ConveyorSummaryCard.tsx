@@ -70,7 +70,9 @@ const styles = StyleSheet.create({
   trigger: {
     minHeight: touchTarget.minimum,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
-    gap: spacing.xs,
+    columnGap: spacing.xs,
   },
 });

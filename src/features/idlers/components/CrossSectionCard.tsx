@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     columnGap: 2,
+    paddingHorizontal: spacing.xs,
     paddingTop: DRAWING_HEIGHT,
   },
 });

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
 
 import type { StationFilter } from '../../../navigation/routes';
 import { Chip } from '../../../shared/components/Chip';
-import { spacing } from '../../../shared/theme';
+import { spacing, useGutter } from '../../../shared/theme';
 import type { StationFault } from '../stations';
 
 const POSITIONS = ['carry', 'return', 'impact'] as const;
@@ -16,6 +16,7 @@ interface StationFilterBarProps {
 
 export function StationFilterBar({ faults, filter, onChange }: StationFilterBarProps) {
   const { t } = useTranslation();
+  const gutter = useGutter();
   const faultyCount = new Set(faults.map(({ station }) => station.id)).size;
   const options: [StationFilter, string][] = [
     ['all', t('idlers.list.all')],
@@ -28,8 +29,8 @@ export function StationFilterBar({ faults, filter, onChange }: StationFilterBarP
       role="radiogroup"
       aria-label={t('idlers.list.filter')}
       showsHorizontalScrollIndicator={false}
-      style={styles.bar}
-      contentContainerStyle={styles.chips}
+      style={{ marginHorizontal: -gutter }}
+      contentContainerStyle={{ gap: spacing.sm, paddingHorizontal: gutter }}
     >
       {options.map(([value, label]) => (
         <Chip
@@ -42,8 +43,3 @@ export function StationFilterBar({ faults, filter, onChange }: StationFilterBarP
     </ScrollView>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { marginHorizontal: -spacing.lg },
-  chips: { gap: spacing.sm, paddingHorizontal: spacing.lg },
-});

@@ -14,5 +14,5 @@ export const styles = StyleSheet.create({
   title: { flex: 1 },
   viewport: { flex: 1, overflow: 'hidden' },
   photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
-  message: { padding: spacing.lg },
+  message: { paddingHorizontal: spacing.sm },
 });

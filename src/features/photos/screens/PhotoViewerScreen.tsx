@@ -49,7 +49,12 @@ export function PhotoViewerScreen({ route, navigation }: ScreenProps<'PhotoViewe
             size="full"
             renderPlaceholder={(hasFailed) =>
               hasFailed ? (
-                <Text color={colors.onPrimary} align="center" style={styles.message}>
+                <Text
+                  variant="label"
+                  color={colors.onPrimary}
+                  align="center"
+                  style={styles.message}
+                >
                   {t('photos.unavailable')}
                 </Text>
               ) : (

@@ -10,7 +10,7 @@ export const photos = {
   viewerTitle: 'Photo {{number}} of {{count}}',
   previous: 'Previous photo',
   next: 'Next photo',
-  unavailable: 'This photo can’t be shown now. It loads when you have signal.',
+  unavailable: 'This photo loads when you have signal.',
   notSaved: 'The photo was not saved. Check that it is an image and that storage is not full.',
   remove: 'Remove photo',
   removeTitle: 'Remove this photo?',
