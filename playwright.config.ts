@@ -29,6 +29,8 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testDir: 'test/e2e' },
+    // The app's tours on the smallest screen with the largest font, without saving images.
+    { name: 'large-font', testDir: 'test/screenshots', grep: /@large-font/, timeout: 300_000 },
     { name: 'screenshots', testDir: 'test/screenshots', timeout: 300_000 },
     { name: 'bench', testDir: 'test/bench', timeout: 1_200_000 },
   ],

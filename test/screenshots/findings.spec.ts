@@ -18,48 +18,39 @@ async function createSiteWithRepeats() {
 }
 
 defineTour('due dates and findings', async ({ phone, fontScale, capture }) => {
-  async function captureText(text: string | RegExp, name: string) {
-    await phone
-      .getText(text)
-      .first()
-      .evaluate((element) => element.scrollIntoView({ block: 'center' }));
-    await capture(name);
-  }
-
   const site = await createSiteWithRepeats();
   await phone.launchAs(site.users.planner, { fontScale });
-  await captureText(/^Last done/, 'due-overdue');
+  await capture('due-overdue', /^Last done/);
   await phone.openTab('Events');
-  await captureText('3 repeats', 'events-repeats');
+  await capture('events-repeats', '3 repeats');
   await phone.tap(/3 repeats/);
-  await captureText(/Rubbing on structure/, 'event-repeats');
+  await capture('event-repeats', /Rubbing on structure/);
   await phone.tap('Close with note');
-  await captureText(/Rubbing on structure/, 'close-event-repeats');
+  await capture('close-event-repeats', /Rubbing on structure/);
   await phone.tap('Go back');
   await phone.tap('Go back');
 
   await phone.openTab('Inspect');
   await phone.setOffline(true);
   await phone.tap(/Daily walk/);
-  await captureText(/still open/, 'step-open-findings');
+  await capture('step-open-findings', /still open/);
   await phone.choose('Drifting to one side');
-  await captureText('Add a station', 'step-station-empty');
+  await capture('step-station-empty', 'Add a station');
   await searchAnswerStation(phone, '1');
-  await capture('step-station-search');
+  await capture('step-station-search', phone.page.getByRole('menuitem', { name: 'C-0001' }));
   await phone.page.getByRole('menuitem', { name: 'C-0001' }).click();
-  await captureText(/C-0001/, 'step-station');
+  await capture('step-station', /C-0001/);
   await phone.tap('Save and leave');
-  await captureText(/^Draft/, 'due-draft');
+  await capture('due-draft', /^Draft/);
   await phone.tap(/Daily walk/);
   await phone.tap('Next');
   await phone.answer(['All in place', 'Working']);
-  await captureText(/C-0001/, 'review-station');
+  await capture('review-station', /C-0001/);
   await phone.tap('Submit inspection');
-  await phone.waitForToast();
-  await captureText(/^Last done today/, 'due-done');
+  await capture('due-done', /^Last done today/);
   await phone.tap(/Daily walk/);
   await phone.tap('Show 3 more');
-  await captureText(/^You reported/, 'step-own-finding');
+  await capture('step-own-finding', /^You reported/);
 });
 
 definePortalTour('due dates and repeats', async ({ portal, capture }) => {

@@ -1,4 +1,3 @@
-import { getDemoAccount } from '../e2e/support/demoAccounts';
 import { API_URL } from '../e2e/support/environment';
 import { expect } from '../e2e/support/fixtures';
 import {
@@ -10,109 +9,98 @@ import {
   tapBeltStrip,
 } from '../e2e/support/idlers';
 import type { Phone } from '../e2e/support/Phone';
-import { createTestSite } from '../e2e/support/server';
+import { callApiAs, createTestSite } from '../e2e/support/server';
 import { defineTour } from './capture';
-
-const SETTLE_MS = 300;
+import { signInToDemoSite } from './demoSite';
 
 async function openBySearch(phone: Phone, code: string) {
   await searchStation(phone, code);
   await phone.page.getByRole('menuitem', { name: code }).click();
 }
 
-function scrollTo(phone: Phone, text: string | RegExp) {
-  return phone
-    .getText(text)
-    .last()
-    .evaluate((element) => element.scrollIntoView());
-}
-
-/** Each capture waits until nothing is loading and no toast covers the screen. */
-const defineIdlerTour: typeof defineTour = (title, tour) =>
-  defineTour(title, ({ capture, ...context }) => {
-    const { page } = context.phone;
-    async function captureSettled(name: string) {
-      await page.waitForTimeout(SETTLE_MS);
-      await expect(page.getByRole('progressbar').or(page.getByRole('status'))).toHaveCount(0);
-      await capture(name);
-    }
-    return tour({ ...context, capture: captureSettled });
-  });
-
-defineIdlerTour('demo idlers', async ({ phone, fontScale, capture }) => {
-  await phone.launchAs(getDemoAccount('planner'), { fontScale });
+defineTour('demo idlers and events', async ({ phone, fontScale, capture }) => {
+  await phone.launch({ fontScale });
+  await signInToDemoSite(phone, 'planner');
   await phone.openTab('Idlers');
   await phone.tap(/^Conveyor CV-101/);
-  await capture('idlers-conveyors');
+  await capture('idlers-conveyors', phone.page.getByRole('menuitem', { name: 'CV-204' }));
   await phone.page.getByRole('menuitem', { name: 'CV-204' }).click();
-  await capture('idlers');
+  await capture('idlers', phone.getButton(/^I-0001/));
   await phone.choose(/^Faulty/);
-  await expect(phone.getButton(/^C-0486/)).toBeAttached();
-  await capture('idlers-faulty');
+  await capture('idlers-faulty', phone.getButton(/^C-0486/));
   await phone.choose('All');
   await expect(phone.getButton(/^I-0001/)).toBeAttached();
   await tapBeltStrip(phone, 0.358);
   await expect(phone.getButton(/^C-0932/)).toBeInViewport();
-  await capture('idlers-jump');
+  await capture('idlers-jump', phone.getButton('Back to the top'));
   await searchStation(phone, '93');
-  await capture('idlers-search');
-  await phone.page.getByRole('textbox').fill('932');
+  await capture('idlers-search', phone.page.getByRole('menuitem', { name: 'C-0093' }));
   await phone.page.getByRole('menuitem', { name: 'C-0932' }).click();
-  await capture('roller');
-  await scrollTo(phone, /days rated life/);
-  await capture('roller-specification');
-  await scrollTo(phone, 'History');
-  await capture('roller-history');
+  await capture('roller', 'Facing belt travel');
+  await capture('roller-history', phone.getButton('Clear fault'));
   await phone.tap('Log fault');
   await phone.choose('Noisy');
   await phone.choose('Needs repair');
-  await scrollTo(phone, 'Log fault');
-  await capture('log-fault');
+  await capture('log-fault', 'Raises a corrective event');
   await phone.tap('Discard draft');
   await phone.tap('Discard');
   await phone.tap('Clear fault');
-  await capture('clear-fault');
+  await capture('clear-fault', 'What was done');
   await phone.tap('Go back');
   await phone.tap('Log replacement');
-  await capture('log-replacement');
+  await capture('log-replacement', 'Reason');
   await phone.tap('Go back');
   await phone.tap('Go back');
   await openBySearch(phone, 'C-1410');
-  await scrollTo(phone, 'History');
-  await capture('roller-long-history');
+  await capture('roller-long-history', phone.getText('Replaced').last());
 
   await phone.launch({ fontScale });
   await phone.openTab('Events');
+  await capture('events', phone.getButton(/^(Critical|Corrective)/));
   await phone.selectOption(/^Priority/, 'Critical');
+  await phone.tap(/^Status/);
+  await capture('events-filter', phone.page.getByRole('menuitem', { name: 'All' }));
+  await phone.page.getByRole('menuitem', { name: 'All' }).click();
+  await phone.tap(/Guard missing/);
+  await capture('event-detail', 'Location');
+  await phone.setOffline(true);
+  await phone.tap(/^View photo 1/);
+  await capture('photo-viewer-offline', 'This photo loads when you have signal.');
+  await phone.setOffline(false);
+  await phone.tap('Close');
+  await phone.tap('Go back');
   await phone.tap(/Centre roller seized/);
-  await capture('fault-event');
+  await capture('fault-event', 'Location');
   await phone.tap('Close with note');
-  await capture('fault-event-close');
-  await phone.launch({ fontScale });
+  await capture('fault-event-close', /leaves the roller faulty/);
+  await phone.tap('Go back');
+  await phone.tap('Go back');
   await phone.selectOption(/Red Gorge Mine/, 'Saltbush Quarry');
   await phone.openTab('Idlers');
-  await capture('idlers-empty');
+  await capture('idlers-empty', /^No idlers mapped/);
 });
 
-defineIdlerTour('idlers states', async ({ phone, fontScale, capture }) => {
+defineTour('idlers states', async ({ phone, fontScale, capture }) => {
   const site = await createTestSite();
   const bundleUrl = `${API_URL}/sites/*/bundle*`;
-  await phone.page.route(bundleUrl, (route) => route.abort());
+  const failRequests = await phone.holdRequests(bundleUrl);
   await phone.launchAs(site.users.technician, { fontScale });
   await phone.openTab('Idlers');
-  await capture('idlers-error');
+  await capture('idlers-loading', phone.getLoadingIndicator());
+  failRequests();
+  await capture('idlers-error', 'No connection');
   await phone.page.unrouteAll();
   await phone.tap('Try again');
   await phone.choose(/^Faulty/);
-  await capture('idlers-no-faults');
+  await capture('idlers-no-faults', 'No open faults');
   await phone.choose('All');
   await searchStation(phone, '777');
-  await capture('idlers-search-no-match');
+  await capture('idlers-search-no-match', /^No station on/);
   await phone.page.getByRole('textbox').fill('R-0001');
   await phone.page.getByRole('menuitem', { name: 'R-0001' }).click();
-  await capture('roller-flat');
+  await capture('roller-flat', 'R-0001 · Single');
   await phone.tap(/^Next station/);
-  await capture('roller-unknown-age');
+  await capture('roller-unknown-age', 'Age unknown');
   await phone.tap(/^Next station, C-0004/);
   await phone.choose(/^Inner left/);
   await phone.setOffline(true);
@@ -121,42 +109,35 @@ defineIdlerTour('idlers states', async ({ phone, fontScale, capture }) => {
   await phone.choose('Bearing failure');
   await phone.choose('Critical');
   await phone.addPhoto(await phone.createPhoto());
-  await expect(phone.getButton('View photo 1 of 1')).toBeVisible();
-  await capture('log-fault-critical');
+  await capture('log-fault-critical', phone.getButton('View photo 1 of 1'));
   await phone.tap('Go back');
   await phone.tap('Go back');
   await expect(phone.getButton(/^C-0004/)).toBeInViewport();
-  await scrollTo(phone, /not saved yet/);
-  await capture('idlers-draft');
+  await capture('idlers-draft', /not saved yet/);
   await phone.tap(/Resume/);
   await phone.tap('Save fault');
   await openBySearch(phone, 'C-0004');
-  await capture('roller-five');
-  await scrollTo(phone, 'History');
-  await capture('roller-queued');
+  await capture('roller-five', 'Facing belt travel');
+  await capture('roller-queued', 'Queued');
 
   await phone.tap('Log replacement');
   await pickDate(phone, getPastDate(400));
-  await capture('log-replacement-date');
+  await capture('log-replacement-date', 'Date is before install date');
   await pickDate(phone, getPastDate(0));
   await phone.page.getByLabel('New part number').fill('RS-');
-  await scrollTo(phone, 'Reason');
-  await capture('log-replacement-suggestions');
+  await capture('log-replacement-suggestions', phone.getButton(/^Use /).last());
   await phone.page.getByLabel('New part number').fill('ZX-'.padEnd(40, '1234567890'));
   await phone.page.getByRole('checkbox', { name: 'Replace the whole set' }).click();
-  await scrollTo(phone, 'Left roller');
-  await capture('log-replacement-set');
+  await capture('log-replacement-set', 'Left roller');
   await phone.tap('Save 5 replacements');
-  await capture('log-replacement-unknown-part');
+  await capture('log-replacement-unknown-part', phone.getButton('Use it anyway'));
   await phone.tap('Use it anyway');
-  await scrollTo(phone, /days rated life/);
-  await capture('roller-replaced');
+  await capture('roller-replaced', 'Not in the catalogue');
   await phone.tap(/^Next station, R-0002/);
-  await scrollTo(phone, 'Facing belt travel');
-  await capture('roller-vee');
+  await capture('roller-vee', /^R-0002 · /);
 });
 
-defineIdlerTour('idlers refusals', async ({ phone, fontScale, capture }) => {
+defineTour('idlers refusals', async ({ phone, fontScale, capture }) => {
   const site = await createTestSite();
   const replacement = {
     reason: 'worn',
@@ -174,9 +155,12 @@ defineIdlerTour('idlers refusals', async ({ phone, fontScale, capture }) => {
   await openBySearch(phone, 'C-0001');
   await logFault(phone, 'Other', 'Minor');
   await expect(phone.getText('Failed')).toBeVisible();
-  await scrollTo(phone, 'History');
-  await capture('roller-conflict');
+  await capture('roller-conflict', 'Conflict');
   await phone.tap('See why');
-  await scrollTo(phone, /^Fault · C-0001/);
-  await capture('settings-rejected-log');
+  await capture('settings-rejected-log', phone.getButton('Correct'));
+  await phone.tap('Go back');
+  const { stations } = await callApiAs(site.users.admin, `/sites/${site.siteId}/bundle`);
+  const station = stations.find(({ code }) => code === 'C-0001');
+  await callApiAs(site.users.admin, `/stations/${station.id}/archive`, {});
+  await capture('roller-missing', 'This roller is not on this phone');
 });

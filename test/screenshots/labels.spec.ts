@@ -8,43 +8,38 @@ import { definePortalTour } from './portalTour';
 defineTour('labels', async ({ phone, fontScale, capture }) => {
   const site = await createTestSite();
   const unknownLink = `beltround://sites/${site.siteId}/stations/1`;
-  async function captureScan(name: string, text: string, expectedText: string | RegExp) {
-    await showCode(phone, text);
-    await phone.getText(expectedText).scrollIntoViewIfNeeded();
-    await capture(name);
-  }
-
   await phone.launchAs(site.users.technician, { fontScale });
   await expect(phone.getButton(/Daily walk/)).toBeVisible();
-  await phone.getButton('Scan a label').scrollIntoViewIfNeeded();
-  await capture('scan-button-inspect');
-  await phone.openTab('Idlers');
-  await phone.getButton('Scan a label').scrollIntoViewIfNeeded();
-  await capture('scan-button-idlers');
   await phone.tap('Scan a label');
-  await capture('scanner');
-  await captureScan('scanner-other-code', 'https://example.com', /not a Beltround label/);
-  await captureScan('scanner-failed', 'error', 'The camera did not start');
+  await capture('scanner', /^Point at the label/);
+  await showCode(phone, 'https://example.com');
+  await capture('scanner-other-code', /not a Beltround label/);
+  await showCode(phone, 'error');
+  await capture('scanner-failed', 'The camera did not start');
   await phone.tap('Try again');
-  await captureScan('label-unknown', unknownLink, /no longer in use/);
+  await showCode(phone, unknownLink);
+  await capture('label-unknown', /no longer in use/);
   await phone.tap('Scan another label');
-  await captureScan('label-other-site', 'beltround://sites/1/stations/1', /from another site/);
+  await showCode(phone, 'beltround://sites/1/stations/1');
+  await capture('label-other-site', /from another site/);
   await phone.tap('Scan another label');
-  await captureScan('label-unreadable', 'beltround://sites/1/pulleys/1', /can’t be read/);
+  await showCode(phone, 'beltround://sites/1/pulleys/1');
+  await capture('label-unreadable', /can’t be read/);
   await phone.tap('Scan another label');
   await phone.page.route(/\/bundle/, () => {});
-  await captureScan('label-loading', unknownLink, 'Opening label');
+  await showCode(phone, unknownLink);
+  await capture('label-loading', phone.getLoadingIndicator());
   await phone.setOffline(true);
-  await phone.getText(/not on this phone yet/).scrollIntoViewIfNeeded();
-  await capture('label-offline');
+  await capture('label-offline', /not on this phone yet/);
   await phone.tap('Scan another label');
-  await captureScan('conveyor', await getLabelLink(site), 'Daily walk');
+  await showCode(phone, await getLabelLink(site));
+  await capture('conveyor', 'Daily walk');
 
   await phone.setOffline(false);
   await phone.page.unrouteAll();
   await phone.launch({ fontScale, camera: 'denied' });
   await phone.tap('Scan a label');
-  await capture('scanner-denied');
+  await capture('scanner-denied', 'Camera access is off');
 });
 
 definePortalTour('labels', async ({ portal, capture, captureLoadStates }) => {

@@ -42,6 +42,14 @@ export class Phone {
     return this.page.context().setOffline(isOffline);
   }
 
+  /** Leaves the requests to `url` pending. The returned function fails them, and any later ones. */
+  async holdRequests(url: string): Promise<() => void> {
+    let failRequests = () => {};
+    const failure = new Promise<void>((resolve) => (failRequests = resolve));
+    await this.page.route(url, (route) => failure.then(() => route.abort()));
+    return failRequests;
+  }
+
   /** A string must be the whole name. */
   getButton(name: string | RegExp) {
     return this.page.getByRole('button', { name, exact: true });
@@ -50,6 +58,14 @@ export class Phone {
   /** Ignores the screens that the top one covers. */
   getText(text: string | RegExp) {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
+  }
+
+  getLoadingIndicator() {
+    return this.page.getByRole('progressbar');
+  }
+
+  getToast() {
+    return this.page.getByRole('status');
   }
 
   tap(name: string | RegExp) {
@@ -93,8 +109,8 @@ export class Phone {
 
   /** Waits until a toast has come and gone. */
   async waitForToast() {
-    await expect(this.page.getByRole('status')).toBeVisible();
-    await expect(this.page.getByRole('status')).toBeHidden();
+    await expect(this.getToast()).toBeVisible();
+    await expect(this.getToast()).toBeHidden();
   }
 
   /** Resolves to the text of the system sheet that `action` opens. */
