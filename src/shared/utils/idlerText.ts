@@ -5,7 +5,8 @@ import { joinParts } from './text';
 
 /** "1,118.4 m". */
 export function formatChainage(chainage: number): string {
-  return t('idlers.chainage', { value: chainage });
+  // Without `formatParams`, i18next builds and keeps an Intl.NumberFormat for each distinct value.
+  return t('idlers.chainage', { value: chainage, formatParams: { value: {} } });
 }
 
 /** "Carry · 1,118.4 m". */
