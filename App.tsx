@@ -16,7 +16,7 @@ import type { DeviceServices } from './src/shared/device/DeviceServices';
 import { DeviceContext, SessionManagerContext } from './src/shared/session/contexts';
 import type { SessionManager } from './src/shared/session/SessionManager';
 import { fontAssets } from './src/shared/theme/fonts';
-import { useAuthStore } from './src/store/useAuthStore';
+import { useSessionStore } from './src/store/useSessionStore';
 
 interface AppProps {
   device: DeviceServices;
@@ -25,7 +25,7 @@ interface AppProps {
 
 export function App({ device, sessionManager }: AppProps) {
   const [areFontsLoaded, fontError] = useFonts(fontAssets);
-  const isRestoring = useAuthStore((state) => state.status === 'restoring');
+  const isRestoring = useSessionStore((state) => state.status === 'restoring');
   const isReady = (areFontsLoaded || fontError !== null) && !isRestoring;
   useIncomingLinks(device.links);
 

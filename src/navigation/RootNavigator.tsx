@@ -20,7 +20,7 @@ import { DataCollectionScreen } from '../features/settings/screens/DataCollectio
 import { SettingsScreen } from '../features/settings/screens/SettingsScreen';
 import { SessionContext, UserContext } from '../shared/session/contexts';
 import { colors } from '../shared/theme';
-import { useAuthStore } from '../store/useAuthStore';
+import { useSessionStore } from '../store/useSessionStore';
 import { HomeTabs } from './HomeTabs';
 import type { RootStackParamList } from './routes';
 
@@ -32,15 +32,15 @@ const NAVIGATION_THEME = {
 };
 
 export function RootNavigator() {
-  const auth = useAuthStore();
-  if (auth.status === 'restoring') return null;
-  if (auth.status === 'restoreFailed') return <RestoreFailedScreen />;
-  if (auth.status === 'signedOut') return <SignInScreen expiredUserId={auth.expiredUserId} />;
+  const state = useSessionStore();
+  if (state.status === 'restoring') return null;
+  if (state.status === 'restoreFailed') return <RestoreFailedScreen />;
+  if (state.status === 'signedOut') return <SignInScreen expiredUserId={state.expiredUserId} />;
 
   return (
-    <SessionContext value={auth.session}>
-      <UserContext value={auth.user}>
-        <QueryClientProvider client={auth.session.queryCache.client}>
+    <SessionContext value={state.session}>
+      <UserContext value={state.user}>
+        <QueryClientProvider client={state.session.queryCache.client}>
           <NavigationContainer theme={NAVIGATION_THEME} documentTitle={{ enabled: false }}>
             <Stack.Navigator screenOptions={{ headerShown: false }}>
               <Stack.Screen name="Home" component={HomeTabs} />

@@ -5,7 +5,7 @@ import { updateDraft } from '../../src/shared/database/repositories/inspectionRe
 import { listQueueEntries } from '../../src/shared/database/repositories/syncQueueRepository';
 import { SessionManager } from '../../src/shared/session/SessionManager';
 import { getIsoTime } from '../../src/shared/utils/clock';
-import { useAuthStore } from '../../src/store/useAuthStore';
+import { useSessionStore } from '../../src/store/useSessionStore';
 import { createFakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { FakeClock } from '../fakes/FakeClock';
 import { FakeServer } from '../fakes/FakeServer';
@@ -45,14 +45,14 @@ export class TestPhone {
   }
 
   get authStatus() {
-    return useAuthStore.getState().status;
+    return useSessionStore.getState().status;
   }
 
   get session() {
-    const auth = useAuthStore.getState();
-    if (auth.status !== 'signedIn')
-      throw new Error(`Expected a session, but status is ${auth.status}`);
-    return auth.session;
+    const state = useSessionStore.getState();
+    if (state.status !== 'signedIn')
+      throw new Error(`Expected a session, but status is ${state.status}`);
+    return state.session;
   }
 
   async signIn(user: CurrentUser = technician) {

@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 
 import type { CurrentUser } from '../../src/shared/api/types';
 import { listRecordPhotos } from '../../src/shared/database/repositories/photoRepository';
-import { useAuthStore } from '../../src/store/useAuthStore';
+import { useSessionStore } from '../../src/store/useSessionStore';
 import {
   createLoginPageResponse,
   createProblemResponse,
@@ -111,7 +111,7 @@ export class ScheduleRunner {
   private async startStep(step) {
     const { phone } = this;
     const { server, clock } = phone;
-    const auth = useAuthStore.getState();
+    const auth = useSessionStore.getState();
     switch (step.type) {
       case 'killSoon':
         return phone.killAfterSteps(step.stepCount);

@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { type AuthState, useAuthStore } from '../../store/useAuthStore';
 import { dismissDialog } from '../../store/useDialogStore';
+import { type SessionState, useSessionStore } from '../../store/useSessionStore';
 import { findSelectedSite, useSettingsStore } from '../../store/useSettingsStore';
 import { TokenStore } from '../api/TokenStore';
 import type { CurrentUser } from '../api/types';
@@ -13,8 +13,8 @@ import {
   OAUTH_CLIENT_ID,
   revokeRefreshToken,
 } from '../services/authApi';
+import { fetchTokenOwner } from '../services/currentUserApi';
 import { checkHealth } from '../services/healthApi';
-import { fetchTokenOwner } from '../services/userApi';
 import { logError } from '../utils/logError';
 import { trackUnsentRecords } from './trackUnsentRecords';
 import { type SessionDependencies, UserSession } from './UserSession';
@@ -22,8 +22,8 @@ import { type SessionDependencies, UserSession } from './UserSession';
 // Async storage decides who is signed in: the iOS keychain keeps tokens after an uninstall.
 const ACTIVE_USER_KEY = 'activeUser';
 
-function setAuthState(state: AuthState): void {
-  useAuthStore.setState(state, true);
+function setSessionState(state: SessionState): void {
+  useSessionStore.setState(state, true);
 }
 
 async function loadActiveUser(): Promise<CurrentUser | null> {
@@ -32,9 +32,9 @@ async function loadActiveUser(): Promise<CurrentUser | null> {
 }
 
 function getSelectedSiteId(): string | null {
-  const auth = useAuthStore.getState();
-  if (auth.status !== 'signedIn') return null;
-  return findSelectedSite(auth.user, useSettingsStore.getState().selectedSiteId)?.id ?? null;
+  const state = useSessionStore.getState();
+  if (state.status !== 'signedIn') return null;
+  return findSelectedSite(state.user, useSettingsStore.getState().selectedSiteId)?.id ?? null;
 }
 
 /** Starts and ends user sessions. */
@@ -62,9 +62,9 @@ export class SessionManager {
     if (entries.every((entry) => entry.state === 'rejected')) return;
 
     // While signed out, a stored user belongs to a sign-in or sign-out that is still under way.
-    if (useAuthStore.getState().status !== 'signedOut') await this.restoreSession();
-    const auth = useAuthStore.getState();
-    if (auth.status === 'signedIn') await auth.session.uploadWaitingRecords();
+    if (useSessionStore.getState().status !== 'signedOut') await this.restoreSession();
+    const state = useSessionStore.getState();
+    if (state.status === 'signedIn') await state.session.uploadWaitingRecords();
   }
 
   /** Resolves without a session when the user closes the sign-in page. */
@@ -97,7 +97,7 @@ export class SessionManager {
   suspend(): void {
     this.closeActiveSession?.();
     this.closeActiveSession = null;
-    setAuthState({ status: 'restoring' });
+    setSessionState({ status: 'restoring' });
   }
 
   private async openStoredSession(): Promise<void> {
@@ -105,11 +105,11 @@ export class SessionManager {
       await useSettingsStore.persist.rehydrate();
       const user = await loadActiveUser();
       if (user) await this.openSession(user);
-      else setAuthState({ status: 'signedOut', expiredUserId: null });
+      else setSessionState({ status: 'signedOut', expiredUserId: null });
     } catch (error) {
       logError(error);
       this.suspend();
-      setAuthState({ status: 'restoreFailed' });
+      setSessionState({ status: 'restoreFailed' });
     }
   }
 
@@ -124,7 +124,7 @@ export class SessionManager {
         this.endSession(user.id, true).catch(logError);
       }),
       session.bundleSync.userFetched.subscribe((fetchedUser) => {
-        setAuthState({ status: 'signedIn', user: fetchedUser, session });
+        setSessionState({ status: 'signedIn', user: fetchedUser, session });
         AsyncStorage.setItem(ACTIVE_USER_KEY, JSON.stringify(fetchedUser)).catch(logError);
       }),
     ];
@@ -133,14 +133,14 @@ export class SessionManager {
       dismissDialog();
       session.stop();
     };
-    setAuthState({ status: 'signedIn', user, session });
+    setSessionState({ status: 'signedIn', user, session });
     session.start();
   }
 
   private async endSession(userId: string, hasExpired: boolean): Promise<void> {
     this.closeActiveSession?.();
     this.closeActiveSession = null;
-    setAuthState({ status: 'signedOut', expiredUserId: hasExpired ? userId : null });
+    setSessionState({ status: 'signedOut', expiredUserId: hasExpired ? userId : null });
     await AsyncStorage.removeItem(ACTIVE_USER_KEY);
     await new TokenStore(this.dependencies.device.secureStorage, userId).clear();
   }
