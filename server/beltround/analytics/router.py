@@ -33,10 +33,8 @@ FaultRowQueryDep = Annotated[fault_rows.FaultRowQuery, Depends()]
 ChangeOutQueryDep = Annotated[ChangeOutQuery, Depends()]
 
 # Until PostgreSQL has analysed a new site's rows, it expects one from each table and picks nested
-# loops, which take quadratic time. Discouraging them inflates costs, which would trigger the JIT.
-_AVOID_NESTED_LOOPS = select(
-    func.set_config("enable_nestloop", "off", True), func.set_config("jit", "off", True)
-)
+# loops, which take quadratic time.
+_AVOID_NESTED_LOOPS = select(func.set_config("enable_nestloop", "off", True))
 
 
 @contextmanager

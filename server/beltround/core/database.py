@@ -25,7 +25,11 @@ CONNECT_TIMEOUT_SECONDS = 5
 _ENGINE_OPTIONS: dict[str, Any] = {
     "max_overflow": 0,
     "hide_parameters": True,
-    "connect_args": {"connect_timeout": CONNECT_TIMEOUT_SECONDS, "options": "-c timezone=UTC"},
+    "connect_args": {
+        "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+        # On a large site, compiling a query takes longer than running it.
+        "options": "-c timezone=UTC -c jit=off",
+    },
 }
 
 PrimaryKey = Annotated[int, mapped_column(BigInteger, Identity(), primary_key=True)]
