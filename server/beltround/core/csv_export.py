@@ -1,17 +1,19 @@
 """Writes CSV downloads in which users' text stays text."""
 
+import codecs
 import csv
 import re
 from collections.abc import Callable, Iterable, Mapping
 from datetime import date, datetime
-from io import BytesIO, TextIOWrapper
-from typing import Any, TypeVar
+from functools import partial
+from typing import IO, Any, TypeVar
 from zoneinfo import ZoneInfo
 
 from fastapi import Response
 
 from beltround.core.dates import get_site_today
-from beltround.core.downloads import build_download_response
+from beltround.core.downloads import build_download_headers
+from beltround.core.spooling import SpooledResponse
 
 RowT = TypeVar("RowT")
 Cell = str | int | float | date | datetime | None
@@ -37,16 +39,22 @@ def build_csv_response(
     name: str, columns: Mapping[str, Callable[[RowT], Cell]], rows: Iterable[RowT], timezone: str
 ) -> Response:
     """`name` is an ASCII stem for the file name. Timestamps are written in `timezone`."""
-    zone = ZoneInfo(timezone)
-    content = BytesIO()
+    headers = build_download_headers(f"{name}-{get_site_today(timezone)}.csv")
+    write_body = partial(write_csv, columns, rows, ZoneInfo(timezone))
+    return SpooledResponse(write_body, "text/csv", headers)
+
+
+def write_csv(
+    columns: Mapping[str, Callable[[RowT], Cell]],
+    rows: Iterable[RowT],
+    zone: ZoneInfo,
+    output: IO[bytes],
+) -> None:
     # Excel reads a file without a byte order mark in the system's code page.
-    output = TextIOWrapper(content, encoding="utf-8-sig", newline="", write_through=True)
-    writer = csv.writer(output, quoting=csv.QUOTE_NONNUMERIC)
+    writer = csv.writer(codecs.getwriter("utf-8-sig")(output), quoting=csv.QUOTE_NONNUMERIC)
     writer.writerow(columns)
     for row in rows:
         writer.writerow(_format_cell(get_cell(row), zone) for get_cell in columns.values())
-    file_name = f"{name}-{get_site_today(timezone)}.csv"
-    return build_download_response(content.getvalue(), file_name, "text/csv")
 
 
 def _format_cell(cell: Cell, zone: ZoneInfo) -> Cell:

@@ -1,29 +1,37 @@
-"""Response bodies that may be too large for memory.
+"""Response bodies that may be too large for memory."""
 
-A route writes the whole body inside its transaction. It is sent afterwards, so a slow client holds
-no database connection.
-"""
-
-from collections.abc import AsyncIterator
+from collections.abc import Callable, Mapping
+from contextlib import ExitStack
 from functools import partial
 from tempfile import SpooledTemporaryFile
-from typing import IO, Annotated
+from typing import IO
 
-from fastapi import Depends
 from fastapi.responses import StreamingResponse
+from starlette.types import Receive, Scope, Send
 
 from beltround.core.body_limit import MEGABYTE
 
 
-async def open_spool() -> AsyncIterator[IO[bytes]]:
-    """FastAPI closes the file after it has sent the response."""
-    with SpooledTemporaryFile(max_size=MEGABYTE) as spool:
-        yield spool
+class SpooledResponse(StreamingResponse):
+    """Has `write_body` fill a temporary file at once, and sends that file later.
 
+    The route's transaction ends before the body is sent, so a slow client holds no connection.
+    """
 
-def build_spooled_response(spool: IO[bytes], media_type: str) -> StreamingResponse:
-    spool.seek(0)
-    return StreamingResponse(iter(partial(spool.read, MEGABYTE), b""), media_type=media_type)
+    def __init__(
+        self,
+        write_body: Callable[[IO[bytes]], None],
+        media_type: str,
+        headers: Mapping[str, str] | None = None,
+    ) -> None:
+        with ExitStack() as stack:
+            file = stack.enter_context(SpooledTemporaryFile(max_size=MEGABYTE))
+            write_body(file)
+            file.seek(0)
+            self._exit_stack = stack.pop_all()
+        chunks = iter(partial(file.read, MEGABYTE), b"")
+        super().__init__(chunks, headers=headers, media_type=media_type)
 
-
-SpoolDep = Annotated[IO[bytes], Depends(open_spool)]
+    async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
+        with self._exit_stack:
+            await super().__call__(scope, receive, send)

@@ -1,10 +1,11 @@
+from functools import partial
 from typing import Annotated
 
 from fastapi import APIRouter, Query, Response
 
 from beltround.accounts.caller import CallerDep
 from beltround.core.schemas import MAX_BIGINT, Id
-from beltround.core.spooling import SpoolDep, build_spooled_response
+from beltround.core.spooling import SpooledResponse
 from beltround.sync import service
 from beltround.sync.schemas import SiteBundle
 
@@ -23,8 +24,8 @@ SinceRevisionQuery = Annotated[
 
 @router.get("/sites/{site_id}/bundle", response_model=SiteBundle)
 def get_site_bundle(
-    site_id: Id, caller: CallerDep, spool: SpoolDep, since_revision: SinceRevisionQuery = 0
+    site_id: Id, caller: CallerDep, since_revision: SinceRevisionQuery = 0
 ) -> Response:
     with caller.begin(is_snapshot=True) as (session, user):
-        service.write_site_bundle(session, user, site_id, since_revision, spool)
-    return build_spooled_response(spool, "application/json")
+        write_bundle = partial(service.write_site_bundle, session, user, site_id, since_revision)
+        return SpooledResponse(write_bundle, "application/json")

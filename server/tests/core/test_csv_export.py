@@ -1,6 +1,9 @@
+from io import BytesIO
+from zoneinfo import ZoneInfo
+
 import pytest
 
-from beltround.core.csv_export import build_csv_response, escape_text
+from beltround.core.csv_export import escape_text, write_csv
 
 
 @pytest.mark.parametrize(
@@ -16,5 +19,6 @@ def test_leaves_other_text_alone(text):
 
 
 def test_file_has_a_byte_order_mark_and_quotes_text():
-    response = build_csv_response("parts", {"Name": str, "Length": len}, ["é;x"], "UTC")
-    assert response.body.decode() == '\ufeff"Name","Length"\r\n"é;x",3\r\n'
+    output = BytesIO()
+    write_csv({"Name": str, "Length": len}, ["é;x"], ZoneInfo("UTC"), output)
+    assert output.getvalue().decode() == '\ufeff"Name","Length"\r\n"é;x",3\r\n'
