@@ -29,7 +29,7 @@ export function Layout() {
         <Sidebar />
       </div>
       <Drawer.Root opened={isMenuOpen} onClose={menu.close} size={260}>
-        <Drawer.Overlay />
+        <Drawer.Overlay bg="var(--color-scrim)" />
         <Drawer.Content aria-label="Menu">
           <Sidebar onNavigate={menu.close} />
         </Drawer.Content>

@@ -18,7 +18,6 @@ export function SurvivalChart({ label, ...chartProps }: Props) {
         strokeDasharray="0"
         tickLine="none"
         gridColor={colors.divider}
-        textColor={colors.textSecondary}
         valueFormatter={formatShare}
         xAxisProps={{ type: 'number', domain: [0, 'dataMax'], tickFormatter: formatDays }}
         yAxisProps={{ domain: [0, 1], ticks: [0, 0.25, 0.5, 0.75, 1], width: 48 }}
