@@ -28,6 +28,7 @@ definePortalTour('register with data', async ({ portal, capture }) => {
   await capture('roller-replace');
   await portal.click('Cancel');
   await portal.follow('Open station');
+  await expect(portal.getHeading('Rollers')).toBeVisible();
   await capture('station');
   await portal.open('/catalogue');
   await capture('catalogue');

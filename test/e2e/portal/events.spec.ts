@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, test } from '../support/fixtures';
-import { callApiAs, submitInspection } from '../support/server';
+import { logFault } from '../support/rollerLogs';
+import { submitInspection } from '../support/server';
 
 const TWO_FINDINGS = ['Drifting to one side', 'Guard missing'];
 
@@ -22,12 +21,18 @@ test('the list catches up after a lost connection', async ({ portal, site }) => 
   await expect(portal.getRows()).toHaveCount(2);
 });
 
-test('a planner acknowledges an event, then closes it with a note', async ({ portal, site }) => {
+test('a planner acknowledges an event', async ({ portal, site }) => {
   await submitInspection(site, TWO_FINDINGS);
   await portal.openAs(site.users.planner, '/events');
   await portal.follow('Nip guards: Guard missing');
   await portal.click('Acknowledge');
   await expect(portal.getText('Acknowledged by Test Planner')).toBeVisible();
+});
+
+test('a planner closes an event with a note', async ({ portal, site }) => {
+  await submitInspection(site, TWO_FINDINGS);
+  await portal.openAs(site.users.planner, '/events');
+  await portal.follow('Nip guards: Guard missing');
   await portal.click('Close with note');
   await portal.fill({ 'Closing note': 'Guard refitted' });
   await portal.submitDialog('Close event');
@@ -56,19 +61,21 @@ test('a failed save keeps the note', async ({ portal, site }) => {
   await expect(portal.getField('Closing note')).toHaveValue('Guard refitted');
 });
 
-test('a fault’s event names its station and warns before closing', async ({ portal, site }) => {
-  const { rollers } = await callApiAs(site.users.technician, `/sites/${site.siteId}/bundle`);
-  const fault = { id: randomUUID(), rollerId: rollers[0].id, loggedAt: new Date().toISOString() };
-  await callApiAs(site.users.technician, '/faults', {
-    ...fault,
-    type: 'noisy',
-    severity: 'critical',
+test.describe('a fault’s event', () => {
+  test.beforeEach(async ({ portal, site }) => {
+    await logFault(site, 'C-0001 centre');
+    await portal.openAs(site.users.planner, '/events');
+    await portal.follow('Centre roller seized');
   });
-  await portal.openAs(site.users.planner, '/events');
-  await portal.follow(/noisy/);
-  await expect(portal.page.getByRole('region', { name: 'Details' })).toContainText('Chainage');
-  await portal.click('Close with note');
-  await expect(portal.dialog).toContainText('leaves its roller faulty');
+
+  test('names its station', async ({ portal }) => {
+    await expect(portal.page.getByRole('region', { name: 'Details' })).toContainText('C-0001');
+  });
+
+  test('warns that closing it leaves the roller faulty', async ({ portal }) => {
+    await portal.click('Close with note');
+    await expect(portal.dialog).toContainText('leaves its roller faulty');
+  });
 });
 
 test('filters survive a reload and a visit to an event', async ({ portal, site }) => {

@@ -19,33 +19,50 @@ test('generates a range of stations', async ({ portal, site }) => {
   await expect(portal.getRows('C-2600')).toContainText('3,120.0 m');
 });
 
-test('adds, edits and archives a station', async ({ portal, site }) => {
+test('adds a station', async ({ portal, site }) => {
   await portal.openAs(site.users.admin, `/register?conveyorId=${site.conveyorId}`);
   await portal.chooseFromMenu('Add', 'One station');
   await portal.fill({ Code: 'C-0002A', 'Chainage (m)': '2.9' });
   await portal.select('Part', 'RS-152-530');
   await portal.submitDialog('Add station');
-  await portal.chooseFromMenu('Actions for C-0002A', 'Edit');
-  await portal.fill({ 'Chainage (m)': '3.1' });
-  await portal.submitDialog('Save');
-  await expect(portal.getRows('C-0002A')).toContainText('3.1 m');
 
-  await portal.chooseFromMenu('Actions for C-0002A', 'Archive');
-  await portal.submitDialog('Archive');
-
-  await expect(portal.getRows('C-0002A')).toBeHidden();
+  await expect(portal.getRows('C-0002A')).toContainText('2.9 m');
 });
 
-test('adds a roller to a station and corrects its date', async ({ portal, site }) => {
+test('edits a station', async ({ portal, site }) => {
+  await portal.openAs(site.users.admin, '/register');
+  await portal.chooseFromMenu('Actions for C-0002', 'Edit');
+  await portal.fill({ 'Chainage (m)': '3.1' });
+  await portal.submitDialog('Save');
+
+  await expect(portal.getRows('C-0002')).toContainText('3.1 m');
+});
+
+test('archives a station', async ({ portal, site }) => {
+  await portal.openAs(site.users.admin, '/register');
+  await portal.chooseFromMenu('Actions for C-0002', 'Archive');
+  await portal.submitDialog('Archive');
+
+  await expect(portal.getRows('C-0002')).toBeHidden();
+});
+
+test('adds a roller to a station', async ({ portal, site }) => {
   await portal.openAs(site.users.admin, '/register');
   await portal.follow('C-0001');
   await portal.click('Add roller');
   await portal.submitDialog('Save');
-  await portal.chooseFromMenu('Actions for Inner left roller', 'Edit');
+
+  await expect(portal.getRows('Inner left')).toBeVisible();
+});
+
+test('corrects a roller’s install date', async ({ portal, site }) => {
+  await portal.openAs(site.users.admin, '/register');
+  await portal.follow('C-0001');
+  await portal.chooseFromMenu('Actions for Centre roller', 'Edit');
   await portal.fill({ 'Install date': '2024-05-06' });
   await portal.submitDialog('Save');
 
-  await expect(portal.getRows('Inner left')).toContainText('6 May 2024');
+  await expect(portal.getRows('Centre')).toContainText('6 May 2024');
 });
 
 test('a planner reads the register but is offered no change to it', async ({ portal, site }) => {
