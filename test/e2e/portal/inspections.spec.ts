@@ -48,7 +48,7 @@ test('Back returns to the same page of a sorted list', async ({ portal }) => {
   await expect(portal.getRows('CV-101')).toHaveCount(25);
   await portal.click('Next page');
   await expect(portal.getText(/^26–50 of/)).toBeVisible();
-  await portal.getRows().first().getByText('Demo Technician').click();
+  await portal.getRows().first().getByText('Demo Technician', { exact: true }).click();
   await expect(portal.getHeading('All answers')).toBeVisible();
   await portal.page.goBack();
   await expect(portal.getText(/^26–50 of/)).toBeVisible();
