@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { radius, spacing, type Tone, tones, touchTarget } from '../theme';
+import { radius, spacing, type Tone, tones, touchTarget, useGutter } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { LiveRegion } from './LiveRegion';
 import { Text } from './Text';
@@ -16,12 +16,17 @@ interface BannerProps {
 
 export function Banner({ tone, icon, message, action }: BannerProps) {
   const { isStacked } = useTextLayout();
+  const gutter = useGutter();
   const { text, background } = tones[tone];
   return (
     <LiveRegion
       message={message}
       role={tone === 'critical' ? 'alert' : undefined}
-      style={[styles.banner, isStacked && styles.stacked, { backgroundColor: background }]}
+      style={[
+        styles.banner,
+        isStacked && [styles.stacked, { paddingHorizontal: gutter }],
+        { backgroundColor: background },
+      ]}
     >
       <Icon name={icon} size={20} color={text} />
       <Text variant="label" color={text} style={!isStacked && styles.message}>
@@ -47,7 +52,7 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: radius.thumbnail,
   },
-  stacked: { flexDirection: 'column', alignItems: 'flex-start', paddingHorizontal: spacing.sm },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
   message: { flex: 1 },
   action: {
     minHeight: touchTarget.minimum,

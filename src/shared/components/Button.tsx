@@ -1,7 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { colors, radius, spacing, tones, touchTarget } from '../theme';
+import { colors, radius, spacing, tones, touchTarget, useGutter } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -42,6 +42,7 @@ interface ButtonProps {
 export function Button(props: ButtonProps) {
   const { label, variant = 'primary', icon, trailingIcon, isCompact, isDisabled } = props;
   const { isStacked } = useTextLayout();
+  const gutter = useGutter();
   const palette = isDisabled ? DISABLED : VARIANTS[variant];
   return (
     <Touchable
@@ -53,7 +54,7 @@ export function Button(props: ButtonProps) {
         styles.button,
         isCompact && styles.compact,
         { backgroundColor: palette.background, borderColor: palette.border },
-        isStacked ? styles.stacked : { flexGrow: props.grow },
+        isStacked ? { paddingHorizontal: gutter / 2 } : { flexGrow: props.grow },
       ]}
     >
       {props.isLoading && <ActivityIndicator color={palette.text} aria-hidden />}
@@ -81,6 +82,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     borderWidth: 1,
   },
-  stacked: { paddingHorizontal: spacing.xs },
   compact: { minHeight: touchTarget.minimum, borderRadius: radius.input },
 });

@@ -14,11 +14,14 @@ interface CountTile {
 
 export function CountTiles({ tiles }: { tiles: CountTile[] }) {
   const { width, fontScale } = useWindowDimensions();
-  const fitsOneLine = (width - 2 * spacing.lg) / tiles.length >= MIN_TILE_WIDTH * fontScale;
+  const fittingCount = Math.floor((width - 2 * spacing.lg) / (MIN_TILE_WIDTH * fontScale));
+  // One line if the tiles fit, otherwise two equal columns, otherwise one.
+  const wrappedBasis = fittingCount >= 2 ? '40%' : '100%';
+  const flexBasis = fittingCount >= tiles.length ? 0 : wrappedBasis;
   return (
     <View style={styles.row}>
       {tiles.map(({ label, count, tone }) => (
-        <View key={label} accessible style={[styles.tile, !fitsOneLine && styles.wrappedTile]}>
+        <View key={label} accessible style={[styles.tile, { flexBasis }]}>
           <Text variant="heading" color={tones[count ? tone : 'neutral'].text}>
             {count ?? '–'}
           </Text>
@@ -33,7 +36,6 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: 0,
     paddingVertical: spacing.md,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
@@ -41,5 +43,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     boxShadow: shadows.card,
   },
-  wrappedTile: { flexBasis: 'auto', maxWidth: '100%', minWidth: '40%' },
 });

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useTextLayout } from '../hooks/useTextLayout';
-import { colors, radius, spacing, tones, touchTarget } from '../theme';
+import { colors, radius, spacing, tones, touchTarget, useGutter } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { SelectionControl } from './SelectionControl';
 import { Stack } from './Stack';
@@ -37,11 +37,12 @@ export function FieldButton({
   onPress,
 }: FieldButtonProps) {
   const { isStacked } = useTextLayout();
+  const gutter = { paddingHorizontal: useGutter() };
   return (
     <Touchable
       aria-label={`${label}: ${value}`}
       onPress={() => onPress()}
-      style={[fieldStyles.field, isStacked && styles.stacked, isInvalid && styles.invalid]}
+      style={[fieldStyles.field, gutter, isStacked && styles.stacked, isInvalid && styles.invalid]}
     >
       <Text
         color={isPlaceholder ? colors.placeholder : colors.text}
@@ -63,6 +64,7 @@ interface CheckboxFieldProps {
 
 export function CheckboxField({ label, description, isChecked, onChange }: CheckboxFieldProps) {
   const { isStacked } = useTextLayout();
+  const gutter = { paddingHorizontal: useGutter() };
   return (
     <SelectionControl
       role="checkbox"
@@ -70,7 +72,7 @@ export function CheckboxField({ label, description, isChecked, onChange }: Check
       aria-label={label}
       accessibilityHint={description}
       onPress={() => onChange(!isChecked)}
-      style={[fieldStyles.field, isStacked && styles.stacked, isChecked && styles.checked]}
+      style={[fieldStyles.field, gutter, isStacked && styles.stacked, isChecked && styles.checked]}
     >
       <View style={isStacked ? styles.wide : styles.fill}>
         <Text variant="row">{label}</Text>
@@ -104,7 +106,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   wide: { width: '100%' },
   // With large text, the icon moves to a line of its own when the text needs the width.
-  stacked: { flexWrap: 'wrap', justifyContent: 'space-between', paddingHorizontal: spacing.sm },
+  stacked: { flexWrap: 'wrap', justifyContent: 'space-between' },
   invalid: { borderColor: tones.critical.text },
   checked: { borderColor: colors.primary, backgroundColor: colors.primaryTint },
 });

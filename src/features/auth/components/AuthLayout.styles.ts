@@ -10,7 +10,7 @@ export const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingVertical: spacing.xl,
+    paddingBottom: spacing.lg,
   },
   logoTile: {
     marginBottom: spacing.lg,

@@ -10,11 +10,16 @@ import { useCurrentUser } from '../../../shared/session/contexts';
 import { colors, spacing, touchTarget } from '../../../shared/theme';
 import { selectSite } from '../../../store/useSettingsStore';
 
+// A longer name is set smaller, or the fixed header would fill half of a small screen.
+const MAX_LARGE_NAME_LENGTH = 30;
+
 export function SitePicker() {
   const { t } = useTranslation();
   const { sites } = useCurrentUser();
   const selectedSite = useSelectedSite();
   const hasChoice = sites.length > 1;
+  const name = selectedSite?.name ?? t('home.noSite');
+  const nameVariant = name.length > MAX_LARGE_NAME_LENGTH ? 'label' : 'subheading';
   return (
     <Select
       label={t('home.site')}
@@ -27,8 +32,8 @@ export function SitePicker() {
             {t('home.site')}
           </Text>
           <View style={styles.name}>
-            <Text variant="subheading" color={colors.onPrimary}>
-              {selectedSite?.name ?? t('home.noSite')}
+            <Text variant={nameVariant} color={colors.onPrimary}>
+              {name}
             </Text>
             {hasChoice && <Icon name="chevron-down" color={colors.onPrimary} />}
           </View>
