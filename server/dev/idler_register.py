@@ -7,6 +7,7 @@ from datetime import date
 from sqlalchemy import insert
 from sqlalchemy.orm import Session
 
+from beltround.core.statistics import analyze_after_insert
 from beltround.idlers.models import (
     IdlerStationModel,
     PartModel,
@@ -104,6 +105,7 @@ def add_stations(session: Session, conveyor: ConveyorModel, stations: Sequence[N
             for station in stations
         ],
     )
+    analyze_after_insert(session, IdlerStationModel, len(stations))
     placed_rollers = [
         (station_id, roller)
         for station_id, station in zip(station_ids, stations, strict=True)
@@ -118,6 +120,7 @@ def add_stations(session: Session, conveyor: ConveyorModel, stations: Sequence[N
     )
     for roller_id, (_, roller) in zip(roller_ids, placed_rollers, strict=True):
         roller.id = roller_id
+    analyze_after_insert(session, RollerModel, len(placed_rollers))
 
 
 def _get_roller_values(roller: NewRoller) -> dict[str, object]:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.errors import ApiError, ErrorCode
+from beltround.core.statistics import analyze_after_insert
 from beltround.idlers.models import IdlerStationModel, RollerModel, RollerSlot, StationPosition
 from beltround.register.fitting import get_fitted_values
 from beltround.register.queries import load_station
@@ -47,6 +48,7 @@ def insert_stations(
     connection = session.connection()
     statement = insert(IdlerStationModel).returning(IdlerStationModel.id)
     station_ids = connection.scalars(statement, station_values).all()
+    analyze_after_insert(session, IdlerStationModel, len(station_ids))
     slots = [slot for slot in RollerSlot if slot in roller_set.slots]
     connection.execute(
         # With RETURNING, SQLAlchemy sends many rows in each statement.
@@ -57,6 +59,7 @@ def insert_stations(
             for slot in slots
         ],
     )
+    analyze_after_insert(session, RollerModel, len(station_ids) * len(slots))
     return station_ids
 
 

@@ -5,6 +5,8 @@ from sqlalchemy.orm import Session
 from beltround.accounts.access import AuthenticatedUser
 from beltround.core.dates import get_site_today
 from beltround.core.errors import ApiError, ErrorCode
+from beltround.core.statistics import analyze_after_insert
+from beltround.idlers.models import IdlerStationModel, RollerModel
 from beltround.register_import.checks import FILE_CHECKS, PLAN_CHECKS, run_checks
 from beltround.register_import.layout import open_table
 from beltround.register_import.limits import MAX_FILE_BYTES, MAX_ROW_COUNT, MAX_ROW_NUMBER
@@ -53,6 +55,8 @@ def import_register(
     preview = list(list_preview_items(session, counts))
     if not is_dry_run and any(item.added or item.changed for _subject, item in counts):
         merge_changes(session, site_id)
+        analyze_after_insert(session, IdlerStationModel, counts.station.added)
+        analyze_after_insert(session, RollerModel, counts.roller.added)
     return RegisterImport(
         is_dry_run=is_dry_run,
         counts=counts,
