@@ -1,5 +1,6 @@
 export const sync = {
   offline: 'Offline. Your work is saved on this phone.',
+  badgeUnknown: 'Uploads',
   badgeSynced: 'Everything is synced',
   badgeWaiting_one: '{{count}} item waiting to upload',
   badgeWaiting_other: '{{count}} items waiting to upload',
