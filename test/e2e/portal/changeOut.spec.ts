@@ -19,6 +19,12 @@ test('lists faulty rollers in walking order, with totals for the store', async (
   await expect(totals.getByRole('row').last()).toHaveText('RS-152-530-6306004188302');
 });
 
+test('shows what the technician wrote about a fault', async ({ portal, site }) => {
+  await logFault(site, 'C-0001 left', 'other', 'End cap missing');
+  await portal.open('/change-out');
+  await expect(getRollerRows(portal).first()).toContainText('End cap missing');
+});
+
 test('records only the ticked rollers as replaced', async ({ portal, site }) => {
   await portal.getField(FIRST_ROLLER).check();
   await portal.click('Record as replaced');

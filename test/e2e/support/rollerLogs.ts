@@ -8,8 +8,8 @@ function buildLog(site: TestSite, rollerKey: string) {
 }
 
 /** Logs a fault that needs repair, as the site's technician. `rollerKey` is like "C-0001 left". */
-export function logFault(site: TestSite, rollerKey: string, type = 'seized') {
-  const body = { ...buildLog(site, rollerKey), type, severity: 'needs_repair' };
+export function logFault(site: TestSite, rollerKey: string, type = 'seized', comment?: string) {
+  const body = { ...buildLog(site, rollerKey), type, severity: 'needs_repair', comment };
   return callApiAs(site.users.technician, '/faults', body);
 }
 

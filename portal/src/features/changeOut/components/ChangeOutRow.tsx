@@ -56,7 +56,7 @@ export const ChangeOutRow = memo(function ChangeOutRow({ item, isTicked, setTick
       <td>
         <Reasons {...item} />
       </td>
-      <td>
+      <td className={classes.part}>
         <TextCell>
           {item.partNumber}
           <Text size="xs" c="dimmed">
@@ -71,12 +71,18 @@ export const ChangeOutRow = memo(function ChangeOutRow({ item, isTicked, setTick
 function Reasons({ faults, isPastRatedLife, ageDays, ratedLifeDays }: ChangeOutItem) {
   return (
     <Stack gap={4} align="start">
-      {faults.map(({ id, type, severity }) => (
-        <Pill
-          key={id}
-          {...SEVERITIES[severity]}
-          label={`${FAULT_TYPE_LABELS[type]} · ${SEVERITIES[severity].label.toLowerCase()}`}
-        />
+      {faults.map(({ id, type, severity, comment }) => (
+        <div key={id}>
+          <Pill
+            {...SEVERITIES[severity]}
+            label={`${FAULT_TYPE_LABELS[type]} · ${SEVERITIES[severity].label.toLowerCase()}`}
+          />
+          {comment && (
+            <Text size="xs" c="dimmed" className={classes.comment}>
+              {comment}
+            </Text>
+          )}
+        </div>
       ))}
       {isPastRatedLife && faults.length === 0 && (
         <div>

@@ -78,6 +78,7 @@ export function ChangeOutTable({ list, ticks, setTicked, isLoadingMore, onLoadMo
                   {conveyorCode}
                   <Text span size="sm" c="dimmed" ml={10}>
                     {formatCount(items.length, 'roller')}
+                    {list.nextCursor && ' shown'}
                   </Text>
                 </th>
               </tr>

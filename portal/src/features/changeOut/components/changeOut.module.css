@@ -15,6 +15,17 @@
   padding-left: 20px;
 }
 
+.comment {
+  max-width: 40ch;
+  margin-top: 2px;
+  overflow-wrap: anywhere;
+}
+
+/* Wide enough that a usual part number stays on one line. */
+.part > * {
+  min-width: 16ch;
+}
+
 .tickBox,
 .conveyorCode,
 .printHeader {
