@@ -2,13 +2,13 @@ import { t } from 'i18next';
 
 import type { SiteEvent } from '../../shared/api/types';
 import { formatFullDateAndTime } from '../../shared/utils/dates';
-import { formatCoordinates, joinParts } from '../../shared/utils/text';
+import { describeConveyor, formatCoordinates, joinParts } from '../../shared/utils/text';
 import { describeRoller, describeStation } from './eventSource';
 
 /** Plain text for the system share sheet. */
 export function buildShareSummary(event: SiteEvent, siteName: string, timezone: string): string {
   const coordinates = formatCoordinates(event);
-  const conveyor = joinParts(event.conveyorCode, event.conveyorName, siteName);
+  const conveyor = joinParts(describeConveyor(event), siteName);
   const lines = [
     event.title,
     t('events.share.priority', { value: t(`outcomes.${event.priority}`) }),

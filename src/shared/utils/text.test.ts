@@ -1,7 +1,14 @@
-import { compareNaturally, matchSuggestions } from './text';
+import { compareNaturally, describeConveyor, matchSuggestions } from './text';
 
 it('compareNaturally sorts digits by value', () => {
   expect(['CV-10', 'CV-2A', 'CV-2'].sort(compareNaturally)).toEqual(['CV-2', 'CV-2A', 'CV-10']);
+});
+
+it.each([
+  ['Overland', 'CV-01 · Overland'],
+  ['CV-01', 'CV-01'],
+])('describeConveyor with the name %s returns %s', (conveyorName, expected) => {
+  expect(describeConveyor({ conveyorCode: 'CV-01', conveyorName })).toBe(expected);
 });
 
 describe('matchSuggestions', () => {

@@ -8,6 +8,16 @@ export function joinParts(...parts: (string | null | undefined | false)[]): stri
   return parts.filter(Boolean).join(' · ');
 }
 
+/** An imported conveyor is named by its code until it is renamed. */
+export function getDistinctConveyorName(code: string, name: string): string | undefined {
+  return name === code ? undefined : name;
+}
+
+export function describeConveyor(record: { conveyorCode: string; conveyorName: string }): string {
+  const { conveyorCode, conveyorName } = record;
+  return joinParts(conveyorCode, getDistinctConveyorName(conveyorCode, conveyorName));
+}
+
 /** Sorts "CV-2" before "CV-10". */
 export function getNaturalSortKey(text: string): string {
   return text

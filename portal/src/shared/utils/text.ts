@@ -24,6 +24,11 @@ export function matchesSearch(search: string, fields: (string | null)[]): boolea
   return words.every((word) => text.includes(word));
 }
 
+/** An imported conveyor is named by its code until it is renamed. */
+export function getDistinctConveyorName(code: string, name: string): string | undefined {
+  return name === code ? undefined : name;
+}
+
 export function formatConveyor(code: string, name: string): string {
-  return `${code} · ${name}`;
+  return getDistinctConveyorName(code, name) ? `${code} · ${name}` : code;
 }

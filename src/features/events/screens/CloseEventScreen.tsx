@@ -15,7 +15,7 @@ import { useAction } from '../../../shared/hooks/useAction';
 import { useIsOnline } from '../../../shared/hooks/useSyncState';
 import { useCurrentUser } from '../../../shared/session/contexts';
 import { confirmDeletion } from '../../../shared/utils/confirmDeletion';
-import { joinParts } from '../../../shared/utils/text';
+import { describeConveyor } from '../../../shared/utils/text';
 import { ConnectionNeededNotice } from '../components/ConnectionNeededNotice';
 import { EventSummaryCard } from '../components/EventSummaryCard';
 import { RepeatChecklist } from '../components/RepeatChecklist';
@@ -62,12 +62,7 @@ export function CloseEventScreen({ route, navigation }: ScreenProps<'CloseEvent'
 
   return (
     <Screen
-      header={
-        <ScreenHeader
-          title={t('title')}
-          subtitle={joinParts(event.conveyorCode, event.conveyorName)}
-        />
-      }
+      header={<ScreenHeader title={t('title')} subtitle={describeConveyor(event)} />}
       footer={
         <>
           <ConnectionNeededNotice />

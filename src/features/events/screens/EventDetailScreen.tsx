@@ -10,7 +10,7 @@ import { useAction } from '../../../shared/hooks/useAction';
 import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
 import { useSiteTimezone } from '../../../shared/hooks/useSites';
 import { useCurrentUser, useDevice } from '../../../shared/session/contexts';
-import { joinParts } from '../../../shared/utils/text';
+import { describeConveyor } from '../../../shared/utils/text';
 import { EventActions } from '../components/EventActions';
 import { EventFacts } from '../components/EventFacts';
 import { EventSummaryCard } from '../components/EventSummaryCard';
@@ -43,7 +43,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>) {
       header={
         <ScreenHeader
           title={t('events.title')}
-          subtitle={joinParts(event.conveyorCode, event.conveyorName)}
+          subtitle={describeConveyor(event)}
           action={{
             icon: 'share-variant-outline',
             label: t('events.share.action'),

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { getDistinctConveyorName } from '../../../shared/utils/text';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '../../../shared/components/Card';
@@ -20,6 +21,7 @@ export function ConveyorCard({
   onOpen,
 }: ConveyorCardProps) {
   const { t } = useTranslation();
+  const name = getDistinctConveyorName(conveyor.code, conveyor.name);
   return (
     <RowCard>
       <ListRow
@@ -32,7 +34,7 @@ export function ConveyorCard({
         <Text variant="title" role="heading">
           {conveyor.code}
         </Text>
-        <Text variant="secondary">{conveyor.name}</Text>
+        {name && <Text variant="secondary">{name}</Text>}
       </ListRow>
       {rows.map((row) => (
         <TemplateRow

@@ -15,7 +15,7 @@ import { useNow } from '../../../shared/hooks/useNow';
 import { useRefreshControl } from '../../../shared/hooks/useRefreshControl';
 import { useSiteTimezone } from '../../../shared/hooks/useSites';
 import { formatDayAndTime } from '../../../shared/utils/dates';
-import { formatCoordinates, joinParts } from '../../../shared/utils/text';
+import { describeConveyor, formatCoordinates, joinParts } from '../../../shared/utils/text';
 import { type AnswerItem, selectAttentionItems } from '../answerItems';
 import { AnswerSection } from '../components/AnswerSection';
 import { OutcomeTiles } from '../components/OutcomeTiles';
@@ -42,12 +42,7 @@ export function InspectionDetailScreen({ route, navigation }: ScreenProps<'Inspe
   return (
     <Screen
       refreshControl={refreshControl}
-      header={
-        <ScreenHeader
-          title={title}
-          subtitle={joinParts(detail.conveyorCode, detail.conveyorName)}
-        />
-      }
+      header={<ScreenHeader title={title} subtitle={describeConveyor(detail)} />}
     >
       {queueEntry?.isCritical && <CriticalNotice />}
       {queueEntry && (

@@ -1,3 +1,4 @@
+import { getDistinctConveyorName } from '../../../shared/utils/text';
 import { Text } from '@mantine/core';
 
 import type { Schemas } from '../../../shared/api/types';
@@ -33,7 +34,12 @@ export const INSPECTION_COLUMNS: Column<Inspection, Schemas['InspectionSort']>[]
   {
     label: 'Conveyor',
     sortKey: 'conveyor',
-    render: (row) => <TitleCell title={row.conveyorCode} subtitle={row.conveyorName} />,
+    render: (row) => (
+      <TitleCell
+        title={row.conveyorCode}
+        subtitle={getDistinctConveyorName(row.conveyorCode, row.conveyorName)}
+      />
+    ),
   },
   {
     label: 'Technician',

@@ -10,7 +10,7 @@ import {
   useRowsLink,
 } from '../../../shared/dashboards';
 import { tones } from '../../../shared/theme/theme';
-import { formatNumber } from '../../../shared/utils/text';
+import { formatNumber, getDistinctConveyorName } from '../../../shared/utils/text';
 import type { Overview } from '../overviewApi';
 
 const COLORS = {
@@ -45,7 +45,7 @@ export function ConveyorFaultsCard({ openFaults, conveyors }: Overview) {
         <BarList
           bars={conveyors.map(({ conveyorId, ...conveyor }) => ({
             label: conveyor.conveyorCode,
-            description: conveyor.conveyorName,
+            description: getDistinctConveyorName(conveyor.conveyorCode, conveyor.conveyorName),
             link: buildLink('/overview/faults', { status: 'open', conveyorId }),
             ...describeCounts(conveyor.openFaults),
           }))}

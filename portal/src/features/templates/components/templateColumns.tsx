@@ -2,7 +2,7 @@ import { Group } from '@mantine/core';
 
 import { type Column, TimeCell, TitleCell } from '../../../shared/components';
 import { formatInterval } from '../../../shared/utils/intervals';
-import { formatCount } from '../../../shared/utils/text';
+import { formatCount, getDistinctConveyorName } from '../../../shared/utils/text';
 import type { TemplateSummary } from '../templateApi';
 import { TemplateStatusPills } from './TemplateStatusPills';
 
@@ -27,7 +27,12 @@ export const TEMPLATE_COLUMNS: Column<TemplateSummary, keyof typeof TEMPLATE_SOR
   {
     label: 'Conveyor',
     sortKey: 'conveyor',
-    render: (row) => <TitleCell title={row.conveyorCode} subtitle={row.conveyorName} />,
+    render: (row) => (
+      <TitleCell
+        title={row.conveyorCode}
+        subtitle={getDistinctConveyorName(row.conveyorCode, row.conveyorName)}
+      />
+    ),
   },
   {
     label: 'Interval',

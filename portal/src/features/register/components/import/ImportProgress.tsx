@@ -28,7 +28,7 @@ export function ImportProgress(props: { uploadedFraction: number; isDryRun: bool
         />
         <Text size="sm" c="dimmed">
           {isUploaded
-            ? `${elapsedSeconds} s so far. A large workbook can take a minute.`
+            ? `${elapsedSeconds} s so far. A large workbook can take minutes; CSV is quicker.`
             : `${percentage}%`}
         </Text>
       </Stack>
