@@ -73,7 +73,7 @@ definePortalTour('dashboard states', async ({ portal, capture, captureLoadStates
     await capture(`${name}-no-logs`);
     await captureLoadStates(name, `/${name}`, apiPattern);
   }
-  await logFault(site, 'C-0002 left');
+  await logFault(site, 'C-0002 left', 'other', 'End cap missing');
   await logReplacement(site, 'C-0001 centre', 'failed');
   for (const name of ['overview', 'idler-health']) {
     await portal.open(`/${name}`);

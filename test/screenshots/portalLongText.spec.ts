@@ -35,7 +35,7 @@ async function openLongTextSite(portal: Portal) {
   await callApiAs(admin, `${sitePath}/alert-recipients`, { name: NAME, email });
 
   await submitInspection(site, [NAME, 'Guard missing'], NAME.repeat(9));
-  await logFault(site, 'C-0001 centre');
+  await logFault(site, 'C-0001 centre', 'other', NAME.repeat(3));
   await logReplacement(site, 'C-0001 left', 'failed');
   await logReplacement(site, 'C-0002 centre', 'failed');
   await portal.openAs(admin);

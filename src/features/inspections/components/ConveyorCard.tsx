@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { getDistinctConveyorName } from '../../../shared/utils/text';
 import { StyleSheet, View } from 'react-native';
 
 import { RowCard } from '../../../shared/components/Card';
@@ -8,6 +7,7 @@ import { Logo } from '../../../shared/components/Logo';
 import { Text } from '../../../shared/components/Text';
 import type { StoredInspectionStatus } from '../../../shared/database/repositories/inspectionStatusRepository';
 import { radius, tones } from '../../../shared/theme';
+import { getDistinctConveyorName } from '../../../shared/utils/text';
 import type { ConveyorGroup, TemplateRowData } from '../conveyorGroups';
 import { TemplateRow } from './TemplateRow';
 
