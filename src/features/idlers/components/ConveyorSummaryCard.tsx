@@ -8,7 +8,7 @@ import { Select } from '../../../shared/components/Select';
 import { Text } from '../../../shared/components/Text';
 import { Touchable } from '../../../shared/components/Touchable';
 import { colors, spacing, touchTarget } from '../../../shared/theme';
-import { joinParts } from '../../../shared/utils/text';
+import { describeConveyor, joinParts } from '../../../shared/utils/text';
 import { selectConveyor } from '../../../store/useSettingsStore';
 import type { ConveyorSummary } from '../stations';
 import { SpreadRow } from './SpreadRow';
@@ -35,7 +35,7 @@ export function ConveyorSummaryCard({ conveyor, conveyors, strip }: ConveyorSumm
             value={conveyor.id}
             options={conveyors.map((option) => ({
               value: option.id,
-              label: joinParts(option.code, option.name),
+              label: describeConveyor({ conveyorCode: option.code, conveyorName: option.name }),
               description: describeCounts(option),
             }))}
             onChange={selectConveyor}

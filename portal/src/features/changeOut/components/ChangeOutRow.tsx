@@ -37,7 +37,7 @@ export const ChangeOutRow = memo(function ChangeOutRow({ item, isTicked, setTick
         </div>
         <span className={classes.tickBox}>{isTicked && '✓'}</span>
       </td>
-      <td>
+      <td className={classes.station}>
         <TitleCell
           title={item.stationCode}
           subtitle={

@@ -54,6 +54,10 @@
     display: inline;
   }
 
+  .station > * {
+    min-width: 13ch;
+  }
+
   .tickBox {
     display: block;
     width: 5mm;

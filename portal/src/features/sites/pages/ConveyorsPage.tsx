@@ -22,7 +22,7 @@ import { parseText, useUrlFilters } from '../../../shared/hooks/useUrlFilters';
 import { getConveyorsQuery } from '../../../shared/services/conveyorApi';
 import { useSite } from '../../../shared/session/workspace';
 import { conveyorIcon } from '../../../shared/theme/icons';
-import { matchesSearch } from '../../../shared/utils/text';
+import { getDistinctConveyorName, matchesSearch } from '../../../shared/utils/text';
 import { ConveyorDialog } from '../components/ConveyorDialog';
 import { archiveConveyor, restoreConveyor } from '../siteApi';
 
@@ -45,7 +45,7 @@ const COLUMNS: Column<Conveyor, keyof typeof SORT_VALUES>[] = [
     render: ({ code, name, archivedAt }) => (
       <TitleCell
         title={code}
-        subtitle={name}
+        subtitle={getDistinctConveyorName(code, name)}
         leading={<IconTile icon={conveyorIcon} tone={archivedAt ? 'neutral' : 'ok'} size={36} />}
       />
     ),
