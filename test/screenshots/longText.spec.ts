@@ -1,6 +1,3 @@
-import type { APIRequestContext } from '@playwright/test';
-
-import { API_URL } from '../e2e/support/environment';
 import { callApi, createTestSite, getAccessToken } from '../e2e/support/server';
 import { defineTour } from './capture';
 
@@ -17,15 +14,12 @@ const CHOICE = 'The carriage is jammed, or the counterweight rests on spilled ma
 const COMMENT =
   'Spillage has packed hard under the counterweight since the rain. Control room told by radio, and the area is barricaded. Needs the loader at the next shutdown.';
 
-async function createSiteWithLongNames(request: APIRequestContext) {
+async function createSiteWithLongNames() {
   const site = await createTestSite();
   const token = await getAccessToken(site.users.admin);
-  async function put(path: string, data: object) {
-    const headers = { Authorization: `Bearer ${token}` };
-    await request.put(`${API_URL}${path}`, { headers, data, failOnStatusCode: true });
-  }
-  await put(`/sites/${site.siteId}`, { name: SITE_NAME, timezone: 'Australia/Perth' });
-  await put(`/conveyors/${site.conveyorId}`, CONVEYOR);
+  const putJson = (path: string, body: object) => callApi(path, { method: 'PUT', body, token });
+  await putJson(`/sites/${site.siteId}`, { name: SITE_NAME, timezone: 'Australia/Perth' });
+  await putJson(`/conveyors/${site.conveyorId}`, CONVEYOR);
   const question = {
     id: 'q1',
     text: QUESTION,
@@ -45,7 +39,7 @@ async function createSiteWithLongNames(request: APIRequestContext) {
 }
 
 defineTour('long text', async ({ phone, fontScale, capture }) => {
-  const site = await createSiteWithLongNames(phone.page.request);
+  const site = await createSiteWithLongNames();
   await phone.launchAs(site.users.planner, { fontScale });
   await capture('long-inspect', TEMPLATE_NAME);
   await phone.tap(new RegExp(TEMPLATE_NAME));

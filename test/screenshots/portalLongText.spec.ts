@@ -1,7 +1,12 @@
-import { API_URL } from '../e2e/support/environment';
 import type { Portal } from '../e2e/support/Portal';
 import { logFault, logReplacement } from '../e2e/support/rollerLogs';
-import { callApiAs, createTestSite, getAccessToken, submitInspection } from '../e2e/support/server';
+import {
+  callApi,
+  callApiAs,
+  createTestSite,
+  getAccessToken,
+  submitInspection,
+} from '../e2e/support/server';
 import { definePortalTour } from './portalTour';
 
 const NAME = `Overland-transfer-${'W'.repeat(30)} to the northern stockyard reclaim tunnel`;
@@ -12,9 +17,8 @@ async function openLongTextSite(portal: Portal) {
   const site = await createTestSite();
   const { admin, technician } = site.users;
   const sitePath = `/sites/${site.siteId}`;
-  const headers = { Authorization: `Bearer ${await getAccessToken(admin)}` };
-  const putJson = (path: string, data: object) =>
-    portal.page.request.put(`${API_URL}${path}`, { data, headers, failOnStatusCode: true });
+  const token = await getAccessToken(admin);
+  const putJson = (path: string, body: object) => callApi(path, { method: 'PUT', body, token });
 
   await putJson(sitePath, { name: NAME, timezone: 'Australia/Perth' });
   await putJson(`/conveyors/${site.conveyorId}`, { code: CODE, name: NAME });

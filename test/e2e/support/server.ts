@@ -19,9 +19,16 @@ export interface TestSite {
   recipients: { name: string; phone: string; email: string }[];
 }
 
-export async function callApi(path: string, options: { body?: object; token?: string } = {}) {
+interface CallOptions {
+  /** By default POST with a body, and GET without. */
+  method?: string;
+  body?: object;
+  token?: string;
+}
+
+export async function callApi(path: string, options: CallOptions = {}) {
   const response = await fetch(`${API_URL}${path}`, {
-    method: options.body ? 'POST' : 'GET',
+    method: options.method ?? (options.body ? 'POST' : 'GET'),
     headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${options.token}` },
     body: JSON.stringify(options.body),
   });
