@@ -35,26 +35,26 @@ export function useTicks(items: ChangeOutItem[]) {
     defaultValue: NO_TICKS,
     getInitialValueInEffect: false,
   });
-  const setTicked = useCallback<SetTicked>(
-    (changedItems, isTicked) =>
-      setStoredTicks((previousTicks) => {
-        const ticks = new Map(Object.entries(previousTicks));
-        for (const item of changedItems) {
-          if (isTicked) ticks.set(item.rollerId, buildTick(item));
-          else ticks.delete(item.rollerId);
-        }
-        return Object.fromEntries(ticks);
-      }),
+  // By id, because a roller that has just been replaced may no longer be among `items`.
+  const removeTicks = useCallback(
+    (rollers: { rollerId: string }[]) => {
+      const rollerIds = new Set(rollers.map(({ rollerId }) => rollerId));
+      setStoredTicks((previousTicks) =>
+        Object.fromEntries(Object.entries(previousTicks).filter(([id]) => !rollerIds.has(id))),
+      );
+    },
     [setStoredTicks],
   );
-
-  /** By id, because a roller that has just been replaced may no longer be among `items`. */
-  function removeTicks(removedTicks: Tick[]): void {
-    const rollerIds = new Set(removedTicks.map(({ rollerId }) => rollerId));
-    setStoredTicks((previousTicks) =>
-      Object.fromEntries(Object.entries(previousTicks).filter(([id]) => !rollerIds.has(id))),
-    );
-  }
+  const setTicked = useCallback<SetTicked>(
+    (changedItems, isTicked) => {
+      if (!isTicked) return removeTicks(changedItems);
+      const newTicks = Object.fromEntries(
+        changedItems.map((item) => [item.rollerId, buildTick(item)]),
+      );
+      setStoredTicks((previousTicks) => ({ ...previousTicks, ...newTicks }));
+    },
+    [removeTicks, setStoredTicks],
+  );
 
   const ticks = items.flatMap((item) => {
     const tick = storedTicks[item.rollerId];

@@ -6,7 +6,7 @@ import { getRollerPath } from '../../../shared/utils/paths';
 import type { Roller } from '../rollerApi';
 import type { Station } from '../stationApi';
 import classes from './register.module.css';
-import { describeRollerStatus } from './rollerStatus';
+import { describeRollerStatus, listRollersInUse } from './rollerStatus';
 
 const WIDTH = 320;
 const BELT_LENGTH = 300;
@@ -34,7 +34,7 @@ function layOutRollers(rollers: Roller[]) {
 
 /** The set seen facing belt travel. Each roller links to its page. */
 export function RollerSetDiagram(props: { station: Station; currentRollerId?: string }) {
-  const rollers = props.station.rollers.filter(({ archivedAt }) => !archivedAt);
+  const rollers = listRollersInUse(props.station);
   if (rollers.length === 0) return null;
   const { segments, length, beltPoints, offset } = layOutRollers(rollers);
   const height = Math.max(...beltPoints.map(({ y }) => y)) + ROLLER_DIAMETER + 2 * ROLLER_GAP;

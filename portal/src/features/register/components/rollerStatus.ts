@@ -2,6 +2,7 @@ import { mdiAlertCircle, mdiArchiveOutline, mdiCheck, mdiSwapHorizontal } from '
 
 import type { Tone } from '../../../shared/theme/theme';
 import type { Roller } from '../rollerApi';
+import type { Station } from '../stationApi';
 
 const STATUSES: Record<Roller['status'] | 'archived', { tone: Tone; icon: string; label: string }> =
   {
@@ -13,4 +14,8 @@ const STATUSES: Record<Roller['status'] | 'archived', { tone: Tone; icon: string
 
 export function describeRollerStatus({ status, archivedAt }: Roller) {
   return STATUSES[archivedAt ? 'archived' : status];
+}
+
+export function listRollersInUse({ rollers }: Station): Roller[] {
+  return rollers.filter(({ archivedAt }) => !archivedAt);
 }

@@ -8,9 +8,7 @@ import { getRollerPath } from '../../../../shared/utils/paths';
 import { getStationPath } from '../../paths';
 import type { Station } from '../../stationApi';
 import classes from '../register.module.css';
-import { describeRollerStatus } from '../rollerStatus';
-
-const listRollersInUse = (station: Station) => station.rollers.filter((item) => !item.archivedAt);
+import { describeRollerStatus, listRollersInUse } from '../rollerStatus';
 
 function SlotLinks({ station }: { station: Station }) {
   const location = useLocation();
