@@ -65,7 +65,10 @@ export function EventPage() {
 
 function EventActions({ event }: { event: SiteEvent }) {
   const [isClosing, closeDialog] = useDisclosure();
-  const { data: repeats } = useQuery(getRepeatsQuery(event.id));
+  const { data: repeats } = useQuery({
+    ...getRepeatsQuery(event.id),
+    enabled: Boolean(event.inspection),
+  });
   const acknowledge = useAction({
     run: () => acknowledgeEvent(event.id),
     successMessage: 'Event acknowledged',
