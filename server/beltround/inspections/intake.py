@@ -33,8 +33,8 @@ class InspectionIntake:
         try:
             return StoredRecord(await self._batcher.submit(upload), is_created=True)
         except (ApiError, DBAPIError):
-            # One resend or refusal rolls its batch back. Alone, each upload gets its own answer.
-            return await run_in_threadpool(_store_alone, upload)
+            # One resend or refusal rolls its batch back. Unbatched, each gets its own response.
+            return await run_in_threadpool(_store_unbatched, upload)
 
     async def _commit_batch(self, uploads: Sequence[Upload]) -> list[Inspection]:
         async with self._database.batch_sessions.begin() as session:
@@ -53,6 +53,6 @@ def _create_batch(session: Session, uploads: Sequence[Upload]) -> list[Inspectio
     return inspections
 
 
-def _store_alone(upload: Upload) -> StoredRecord[Inspection]:
+def _store_unbatched(upload: Upload) -> StoredRecord[Inspection]:
     with upload.caller.begin() as (session, user):
         return submit_inspection(session, Submission(user, upload.body, upload.received_at))

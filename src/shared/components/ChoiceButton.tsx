@@ -44,7 +44,7 @@ export function ChoiceButton({
       onPress={onPress}
       style={[
         styles.choice,
-        // The padding gives way to the thicker border, so that the label does not move.
+        // The padding shrinks by the extra border width, so that the label does not move.
         { paddingHorizontal: isSelected ? gutter - 1 : gutter },
         isStacked && styles.stacked,
         isSelected && [styles.selected, { borderColor: text, backgroundColor: background }],

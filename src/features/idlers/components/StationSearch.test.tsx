@@ -27,7 +27,7 @@ it('names the input that matches nothing', async () => {
   expect(await screen.findByText(/matches “77”/)).toBeOnTheScreen();
 });
 
-it('forgets its results when it is dismissed', async () => {
+it('clears its results when it is dismissed', async () => {
   await typeText('Station code', '2');
   await screen.findByRole('menuitem');
   await act(async () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose'));

@@ -32,12 +32,7 @@ export function LabelForm(props: { conveyor: Conveyor; conveyorField: ReactNode 
         <Stack>
           <SimpleGrid cols={2}>
             {conveyorField}
-            <Select
-              label="Stations"
-              data={STATION_CHOICES}
-
-              {...form.getInputProps('stations')}
-            />
+            <Select label="Stations" data={STATION_CHOICES} {...form.getInputProps('stations')} />
             <StationCodeInput
               label="From station"
               placeholder="The tail"

@@ -43,7 +43,6 @@ function LabelsContent({ conveyors }: { conveyors: Conveyor[] }) {
       label="Conveyor"
       data={conveyors.map(buildConveyorOption)}
       searchable
-
       value={conveyor.id}
       onChange={(conveyorId) => setFilters({ conveyorId: conveyorId ?? '' })}
     />
